@@ -1,0 +1,28 @@
+import type { DownloadRequest, LocalFile, UploadRequest, UploadResponse } from '@/device';
+
+import { readFile, storeFile } from './files';
+
+/** Uses XMLHttpRequest because fetch reports no upload progress. */
+export function uploadFile(request: UploadRequest): Promise<UploadResponse> {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(request.fields)) body.append(name, value);
+  body.append('file', readFile(request.file));
+
+  return new Promise((resolve, reject) => {
+    request.signal.throwIfAborted();
+    const xhr = new XMLHttpRequest();
+    xhr.open('POST', request.url);
+    for (const [name, value] of Object.entries(request.headers)) xhr.setRequestHeader(name, value);
+    xhr.upload.onprogress = ({ loaded, total }) => request.onProgress(loaded / total);
+    xhr.onload = () => resolve({ status: xhr.status, body: xhr.responseText });
+    xhr.onerror = xhr.onabort = ({ type }) => reject(new Error(`POST ${request.url}: ${type}`));
+    request.signal.addEventListener('abort', () => xhr.abort());
+    xhr.send(body);
+  });
+}
+
+export async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
+  const response = await fetch(request.url, { headers: request.headers, signal: request.signal });
+  if (!response.ok) throw new Error(`GET ${request.url}: status ${response.status}`);
+  return storeFile(await response.blob(), request.fileName, request.mimeType);
+}

@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+function getCacheDirectory(): Directory {
+  return new Directory(Paths.cache, 'images');
+}
+
+/** Returns the location for `fileName` in the directory that `clearCaches` deletes. */
+export function prepareCacheFile(fileName: string): File {
+  const directory = getCacheDirectory();
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
+/** Moves a library's temporary file into the cache directory and returns its new URI. */
+export async function moveToCache(uri: string, fileName?: string): Promise<string> {
+  const source = new File(uri);
+  const destination = prepareCacheFile(fileName ?? source.name);
+  await source.move(destination, { overwrite: true });
+  return destination.uri;
+}
+
+export async function clearCaches(): Promise<void> {
+  const directory = getCacheDirectory();
+  if (directory.exists) directory.delete();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
