@@ -269,6 +269,8 @@ paths:
     post:
       operationId: uploadImage
       summary: Stores a JPEG, PNG or WebP file as a thumbnail.
+      description: A repeated `Idempotency-Key` returns the thumbnail that it first stored.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
         content:
