@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
+
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress' | 'disabled'> {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  disabled?: boolean;
+  /** Looks disabled but still calls `onPress`, for example to open the Paywall. */
+  dimmed?: boolean;
+}
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'textInverse',
+  secondary: 'text',
+  destructive: 'accent',
+  link: 'accent',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  loading = false,
+  disabled = false,
+  dimmed = false,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const isLink = variant === 'link';
+  const looksDisabled = (disabled || dimmed) && !loading;
+  const contentColor = looksDisabled ? 'textSecondary' : CONTENT_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      {...props}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={[
+        styles.base,
+        variantStyles[variant],
+        looksDisabled && !isLink && styles.disabled,
+        style,
+      ]}
+    >
+      {loading && <ActivityIndicator size="small" color={colors[contentColor]} aria-hidden />}
+      {!loading && icon && <Icon name={icon} size={isLink ? 18 : 20} color={contentColor} />}
+      <Text
+        variant={isLink ? 'label' : 'bodyStrong'}
+        color={contentColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  disabled: { backgroundColor: colors.track, borderColor: colors.border },
+  label: { flexShrink: 1 },
+});
+
+const variantStyles = StyleSheet.create<Record<ButtonVariant, ViewStyle>>({
+  primary: { backgroundColor: colors.accent, borderColor: colors.accent },
+  secondary: { backgroundColor: colors.surface, borderColor: colors.controlBorder },
+  destructive: { backgroundColor: colors.surface, borderColor: colors.accent },
+  link: {
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+  },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { playHaptic } from '@/lib/haptics';
+import { colors, radii, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface OptionRowProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+}
+
+/** One choice of a single-selection list, such as a Sheet's. */
+export function OptionRow({ label, selected, onPress, icon }: OptionRowProps): ReactElement {
+  const color = selected ? 'accent' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => {
+        playHaptic('selection');
+        onPress();
+      }}
+      style={[styles.row, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant={selected ? 'bodyStrong' : 'body'} color={color} style={styles.label}>
+        {label}
+      </Text>
+      <Icon
+        name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={22}
+        color={selected ? 'accent' : 'controlBorder'}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    marginHorizontal: -spacing.sm,
+    borderRadius: radii.control,
+  },
+  selected: { backgroundColor: colors.accentSubtle },
+  label: { flex: 1 },
+});

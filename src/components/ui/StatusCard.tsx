@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface StatusCardProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The card's action button. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A centered icon, title and message that explain why content is not shown. */
+export function StatusCard({
+  icon,
+  title,
+  message,
+  children,
+  style,
+}: StatusCardProps): ReactElement {
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={24} color="accent" />
+      </View>
+      <Text variant="subheading" role="heading" align="center">
+        {title}
+      </Text>
+      <Text variant="bodySmall" color="textSecondary" align="center">
+        {message}
+      </Text>
+      {children ? <View style={styles.action}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  iconCircle: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentSubtle,
+  },
+  action: { alignSelf: 'stretch', marginTop: spacing.md },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { durations } from '@/lib/motion';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESSED_SCALE_REDUCTION = 0.03;
+const PRESSED_OPACITY_REDUCTION = 0.15;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
+  /** `opacity` and `transform` are overridden by the press animation. */
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A Pressable that scales down while it is pressed. */
+export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactElement {
+  const pressProgress = useSharedValue(0);
+  const pressStyle = useAnimatedStyle(() => ({
+    opacity: 1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
+    transform: [{ scale: 1 - pressProgress.get() * PRESSED_SCALE_REDUCTION }],
+  }));
+
+  return (
+    <AnimatedPressable
+      {...props}
+      role={role}
+      onPressIn={() => pressProgress.set(withTiming(1, { duration: durations.press }))}
+      onPressOut={() => pressProgress.set(withTiming(0, { duration: durations.short }))}
+      style={[style, pressStyle]}
+    />
+  );
+}

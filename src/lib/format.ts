@@ -1,0 +1,30 @@
+import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+
+type DateInput = Date | string;
+
+/** Formats `date` as "Jan 11", with the year when it is not the current one. */
+export function formatDate(date: DateInput): string {
+  return format(date, isThisYear(date) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Formats `date` as "Today", "Yesterday" or "Jan 11". */
+export function formatRelativeDate(date: DateInput): string {
+  if (isToday(date)) return 'Today';
+  if (isYesterday(date)) return 'Yesterday';
+  return formatDate(date);
+}
+
+/** Formats `date` as "Today, 9:12 AM", with the time in the device's locale. */
+export function formatDateTime(date: DateInput): string {
+  const time = new Date(date).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+  return `${formatRelativeDate(date)}, ${time}`;
+}
+
+/** Formats `count` with a regular English noun: "1 grade", "2 grades". */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatDimensions(width: number, height: number): string {
+  return `${width} × ${height}`;
+}
