@@ -1,0 +1,61 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useDevice } from '@/device';
+
+import { refreshAccount } from './account';
+import { requestApi } from './client';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import type { Billing, PlanId } from './types';
+
+const RETURN_ROUTE = 'billing-return';
+
+export const billingQuery = queryOptions({
+  queryKey: queryKeys.billing,
+  queryFn: ({ signal }) => requestApi((api) => api.GET('/billing'), { signal }),
+});
+
+export function useBilling(): UseQueryResult<Billing> {
+  return useQuery(billingQuery);
+}
+
+/** Has the server ask the checkout provider for the subscription, then refetches the plan. */
+export async function refreshBilling(): Promise<void> {
+  try {
+    const billing = await requestApi((api) => api.POST('/billing/refresh'));
+    queryClient.setQueryData(billingQuery.queryKey, billing);
+  } finally {
+    // A webhook may have changed the plan even if the provider does not answer now.
+    await refreshAccount();
+  }
+}
+
+/** Opens the hosted page that subscribes to a plan, or that moves the subscription to it. */
+export function useOpenCheckout(): UseMutationResult<void, Error, PlanId> {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: async (plan) => {
+      const body = { plan, returnUrl: device.createReturnUrl(RETURN_ROUTE) };
+      const { url } = await requestApi((api) => api.POST('/billing/checkout', { body }));
+      await device.openExternalPage(url);
+    },
+  });
+}
+
+/** Opens the hosted page that manages the subscription. The return link refreshes the plan. */
+export function useOpenBillingPortal(): UseMutationResult<void, Error, void> {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: async () => {
+      const body = { returnUrl: device.createReturnUrl(RETURN_ROUTE) };
+      const { url } = await requestApi((api) => api.POST('/billing/portal', { body }));
+      await device.openExternalPage(url);
+    },
+  });
+}

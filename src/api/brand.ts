@@ -1,0 +1,101 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { requestApi } from './client';
+import { getErrorCode } from './errors';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import type { Element, StyleProfile, StyleProfileInput } from './types';
+
+export type ElementChanges = Partial<Pick<Element, 'name' | 'defaultOn'>>;
+
+export const profilesQuery = queryOptions({
+  queryKey: queryKeys.profiles,
+  queryFn: async ({ signal }) =>
+    (await requestApi((api) => api.GET('/profiles'), { signal })).items,
+});
+
+export const elementsQuery = queryOptions({
+  queryKey: queryKeys.elements,
+  queryFn: async ({ signal }) =>
+    (await requestApi((api) => api.GET('/elements'), { signal })).items,
+});
+
+/** Lists the profiles on any plan: a downgrade keeps them, read-only. */
+export function useProfiles(): UseQueryResult<StyleProfile[]> {
+  return useQuery(profilesQuery);
+}
+
+/** Lists the elements on any plan: a downgrade keeps them, read-only. */
+export function useElements(): UseQueryResult<Element[]> {
+  return useQuery(elementsQuery);
+}
+
+type ListKey = typeof queryKeys.profiles | typeof queryKeys.elements;
+
+/** Shows a saved item at once, then refetches the list for the server's order. */
+export function storeListItem<Item extends { id: string }>(queryKey: ListKey, saved: Item): void {
+  queryClient.setQueryData<Item[]>(queryKey, (items) =>
+    items?.some(({ id }) => id === saved.id)
+      ? items.map((item) => (item.id === saved.id ? saved : item))
+      : items && [...items, saved],
+  );
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+function removeListItem(queryKey: ListKey, removedId: string): void {
+  queryClient.setQueryData<{ id: string }[]>(queryKey, (items) =>
+    items?.filter(({ id }) => id !== removedId),
+  );
+}
+
+/** An item that another device already deleted counts as deleted. */
+function ignoreNotFound(error: unknown): void {
+  if (getErrorCode(error) !== 'not_found') throw error;
+}
+
+/** Creates a profile, or replaces the one with `id`. */
+export function useSaveProfile(
+  id: string | undefined,
+): UseMutationResult<StyleProfile, Error, StyleProfileInput> {
+  return useMutation({
+    mutationFn: (body) =>
+      id === undefined
+        ? requestApi((api) => api.POST('/profiles', { body }))
+        : requestApi((api) => api.PUT('/profiles/{id}', { params: { path: { id } }, body })),
+    onSuccess: (profile) => storeListItem(queryKeys.profiles, profile),
+  });
+}
+
+export function useDeleteProfile(id: string): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      requestApi((api) => api.DELETE('/profiles/{id}', { params: { path: { id } } })).catch(
+        ignoreNotFound,
+      ),
+    onSuccess: () => removeListItem(queryKeys.profiles, id),
+  });
+}
+
+export function useUpdateElement(id: string): UseMutationResult<Element, Error, ElementChanges> {
+  return useMutation({
+    mutationFn: (body) =>
+      requestApi((api) => api.PATCH('/elements/{id}', { params: { path: { id } }, body })),
+    onSuccess: (element) => storeListItem(queryKeys.elements, element),
+  });
+}
+
+export function useDeleteElement(id: string): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () =>
+      requestApi((api) => api.DELETE('/elements/{id}', { params: { path: { id } } })).catch(
+        ignoreNotFound,
+      ),
+    onSuccess: () => removeListItem(queryKeys.elements, id),
+  });
+}
