@@ -1,0 +1,32 @@
+import { test as base, expect } from '@playwright/test';
+
+import { configureAI } from './devServer';
+
+/** The addresses that the preview uses by default. Chromium maps them to this run's ports. */
+export const PREVIEW_ORIGIN = 'http://localhost:8081';
+export const API_ORIGIN = 'http://localhost:8080';
+
+export const test = base.extend({
+  baseURL: PREVIEW_ORIGIN,
+
+  launchOptions: [
+    async ({ launchOptions }, use) => {
+      const rules = [
+        `MAP ${new URL(PREVIEW_ORIGIN).host} 127.0.0.1:${process.env.E2E_PREVIEW_PORT}`,
+        `MAP ${new URL(API_ORIGIN).host} 127.0.0.1:${process.env.E2E_API_PORT}`,
+      ];
+      await use({ ...launchOptions, args: [`--host-resolver-rules=${rules.join(',')}`] });
+    },
+    { scope: 'worker' },
+  ],
+
+  page: async ({ page }, use) => {
+    const uncaughtErrors: string[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    await configureAI();
+
+    await use(page);
+
+    expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
+  },
+});

@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+
+import { Redis } from 'ioredis';
+import { Client } from 'pg';
+
+const SOCKET_DIRECTORY = existsSync('/var/run/postgresql') ? '/var/run/postgresql' : '/tmp';
+
+/** Returns the URL of `databaseName` on the server in DATABASE_URL, or on the local socket. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(
+    process.env.DATABASE_URL ?? `postgres:///?host=${SOCKET_DIRECTORY}&user=${userInfo().username}`,
+  );
+  url.pathname = `/${databaseName}`;
+  return url.toString();
+}
+
+/** Runs `statement` in PostgreSQL's maintenance database. */
+export async function executeStatement(statement: string): Promise<void> {
+  const client = new Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 5_000,
+  });
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Connects to the server in REDIS_URL, or to the local one, without retrying. */
+export async function connectToRedis(): Promise<Redis> {
+  const redis = new Redis(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379', {
+    lazyConnect: true,
+    retryStrategy: null,
+  });
+  // connect() rejects with the same failure; without a listener the client also logs it.
+  redis.on('error', () => undefined);
+  await redis.connect();
+  return redis;
+}
