@@ -21,8 +21,6 @@ const (
 	AIModeError   AIMode = "error"
 )
 
-const maxHeadlineWordCount = 5
-
 // AIClient is an ai.Client that needs no model. It is safe for concurrent use.
 type AIClient struct {
 	mutex            sync.Mutex
@@ -187,6 +185,6 @@ func simulateModelCall(ctx context.Context, mode AIMode, delay time.Duration) er
 
 func truncateTitle(title string) string {
 	words := strings.Fields(title)
-	words = words[:min(len(words), maxHeadlineWordCount)]
+	words = words[:min(len(words), ai.MaxHeadlineWordCount)]
 	return strings.TrimRight(strings.Join(words, " "), ",;:")
 }
