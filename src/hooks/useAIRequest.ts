@@ -1,5 +1,4 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { refreshAccount } from '@/api/account';
@@ -12,6 +11,7 @@ import type { QuotaName } from '@/lib/quota';
 import {
   getIdempotencyKey,
   isProvenUncharged,
+  openQuotaPaywall,
   releaseIdempotencyKey,
   sendAIRequest,
   type SendAIRequest,
@@ -76,7 +76,7 @@ export function useAIRequest<Body, Result>({
     runningKey.current = null;
     if (getErrorCode(cause) === 'quota_exceeded') {
       mutation.reset();
-      router.push({ pathname: '/paywall', params: { reason: quota } });
+      openQuotaPaywall(quota);
     }
   }
 

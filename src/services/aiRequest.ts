@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 
 import type { RequestOptions } from '@/api/client';
 import { ApiError, getErrorCode } from '@/api/errors';
@@ -43,6 +44,10 @@ export function getIdempotencyKey(quota: QuotaName, body: unknown): string {
 /** Makes the next request with `body` a new action, which the server charges again. */
 export function releaseIdempotencyKey(quota: QuotaName, body: unknown): void {
   unfinishedKeys.delete(getFingerprint(quota, body));
+}
+
+export function openQuotaPaywall(quota: QuotaName): void {
+  router.navigate({ pathname: '/paywall', params: { reason: quota } });
 }
 
 /** Reports whether `error` proves that the request with `idempotencyKey` used no quota. */

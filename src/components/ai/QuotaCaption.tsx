@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { useIsOnline } from '@/api/network';
+import { Text } from '@/components/ui';
+import { useQuota, type QuotaState } from '@/hooks/useQuota';
+import { formatDate } from '@/lib/format';
+import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
+
+const OFFLINE_REASONS: Record<QuotaName, string> = {
+  generations: 'Generating needs a connection.',
+  gradings: 'Grading needs a connection.',
+  comparisons: 'Comparing needs a connection.',
+};
+
+interface QuotaCaptionProps {
+  quota: QuotaName;
+  /** A button's label. While the action is available, the caption states its cost. */
+  actionLabel?: string;
+}
+
+/** Says why a QuotaButton is unavailable, or what it costs. */
+export function QuotaCaption({ quota, actionLabel }: QuotaCaptionProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  const quotaState = useQuota(quota);
+  const cost = actionLabel && `${actionLabel} uses 1 ${QUOTA_UNITS[quota]}`;
+  const caption = isOnline ? (describeExhaustion(quota, quotaState) ?? cost) : OFFLINE_REASONS[quota];
+
+  return caption ? (
+    <Text variant="caption" color="textSecondary" align="center">
+      {caption}
+    </Text>
+  ) : null;
+}
+
+function describeExhaustion(
+  quota: QuotaName,
+  { isExhausted, canUpgrade, resetsAt }: QuotaState,
+): string | undefined {
+  if (!isExhausted || !resetsAt) {
+    return undefined;
+  }
+  return canUpgrade
+    ? `No ${quota} left. Upgrade, or get more on ${formatDate(resetsAt)}.`
+    : `No ${quota} left. They come back on ${formatDate(resetsAt)}.`;
+}
