@@ -106,9 +106,18 @@ export function useAIRequest<Body, Result>({
       : undefined;
   }, [hasLostConnection]);
 
-  const failure = attempt && error ? createFailure(quota, error, attempt.idempotencyKey) : undefined;
+  const failure =
+    attempt && error ? createFailure(quota, error, attempt.idempotencyKey) : undefined;
   const activeStatus = failure ? 'failed' : 'running';
-  return { ...attempt, status: attempt ? activeStatus : 'idle', stage, failure, start, retry, reset };
+  return {
+    ...attempt,
+    status: attempt ? activeStatus : 'idle',
+    stage,
+    failure,
+    start,
+    retry,
+    reset,
+  };
 }
 
 function createFailure(quota: QuotaName, error: Error, idempotencyKey: string): AIFailure {
@@ -122,7 +131,8 @@ function createFailure(quota: QuotaName, error: Error, idempotencyKey: string): 
 /** Starts the refetches without awaiting them, so that they do not delay the result. */
 function refreshAffectedQueries(_result: unknown, error: Error | null): void {
   void refreshAccount();
-  const brandKeys = getErrorCode(error) === 'not_found' ? [queryKeys.profiles, queryKeys.elements] : [];
+  const brandKeys =
+    getErrorCode(error) === 'not_found' ? [queryKeys.profiles, queryKeys.elements] : [];
   for (const queryKey of [queryKeys.generations, queryKeys.thumbnails.all, ...brandKeys]) {
     void queryClient.invalidateQueries({ queryKey });
   }

@@ -23,7 +23,9 @@ export function QuotaCaption({ quota, actionLabel }: QuotaCaptionProps): ReactEl
   const isOnline = useIsOnline();
   const quotaState = useQuota(quota);
   const cost = actionLabel && `${actionLabel} uses 1 ${QUOTA_UNITS[quota]}`;
-  const caption = isOnline ? (describeExhaustion(quota, quotaState) ?? cost) : OFFLINE_REASONS[quota];
+  const caption = isOnline
+    ? (describeExhaustion(quota, quotaState) ?? cost)
+    : OFFLINE_REASONS[quota];
 
   return caption ? (
     <Text variant="caption" color="textSecondary" align="center">
