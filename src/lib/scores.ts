@@ -30,10 +30,5 @@ export function getScoreColor(score: number, inverse = false): ColorName {
 
 /** Spells out the sign of `letter`, which screen readers skip: "A−" becomes "A minus". */
 export function describeLetter(letter: string): string {
-  return letter.replace('+', ' plus').replace(/[-−]/, ' minus');
-}
-
-/** Displays `letter` with a typographic minus sign. */
-export function formatLetter(letter: string): string {
-  return letter.replace('-', '−');
+  return letter.replace('+', ' plus').replace('−', ' minus');
 }

@@ -1,0 +1,4 @@
+export { CriteriaBars } from './CriteriaBars';
+export { FeedbackCard } from './FeedbackCard';
+export { GradeBadge } from './GradeBadge';
+export { ScoreBar } from './ScoreBar';

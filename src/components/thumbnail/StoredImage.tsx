@@ -1,0 +1,99 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getImageSource } from '@/api/images';
+import { useIsOnline } from '@/api/network';
+import { Icon } from '@/components/ui';
+import { durations } from '@/lib/motion';
+
+interface StoredImageProps {
+  imageKey: string;
+  /** A smaller copy, shown until the image loads and whenever it cannot. */
+  previewKey?: string;
+  /** The accessible name. Without it the image is decorative. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  /** When false, the image appears without a fade, as a view capture needs. */
+  animated?: boolean;
+  /** When false, the image is decoded at full resolution, for zooming. */
+  allowDownscaling?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onLoad?: () => void;
+  onError?: () => void;
+}
+
+/** Displays an image from the API, through the disk cache. */
+export function StoredImage({
+  imageKey,
+  previewKey,
+  label,
+  style,
+  ...layerProps
+}: StoredImageProps): ReactElement {
+  return (
+    <View
+      accessible={Boolean(label)}
+      aria-hidden={!label}
+      role="img"
+      aria-label={label}
+      style={[styles.container, style]}
+    >
+      {previewKey ? (
+        <ImageLayer imageKey={previewKey} contentFit={layerProps.contentFit} showsFailure />
+      ) : null}
+      <ImageLayer imageKey={imageKey} showsFailure={!previewKey} {...layerProps} />
+    </View>
+  );
+}
+
+interface ImageLayerProps extends Omit<StoredImageProps, 'previewKey' | 'label' | 'style'> {
+  showsFailure: boolean;
+}
+
+function ImageLayer({
+  imageKey,
+  contentFit = 'cover',
+  animated = true,
+  allowDownscaling,
+  showsFailure,
+  onLoad,
+  onError,
+}: ImageLayerProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
+  const source = useMemo(() => getImageSource(imageKey), [imageKey]);
+  // A failure applies to one key and one connectivity state, so a reconnect loads the image again.
+  const attemptId = `${imageKey}:${isOnline}`;
+  const [failedAttemptId, setFailedAttemptId] = useState<string>();
+
+  if (failedAttemptId === attemptId) {
+    return showsFailure ? <Icon name="image-outline" size={24} color="neutralFill" /> : null;
+  }
+  return (
+    <Image
+      source={source}
+      recyclingKey={imageKey}
+      alt=""
+      accessible={false}
+      cachePolicy="memory-disk"
+      contentFit={contentFit}
+      allowDownscaling={allowDownscaling}
+      transition={animated && !isMotionReduced ? durations.short : 0}
+      onLoad={() => {
+        setFailedAttemptId(undefined);
+        onLoad?.();
+      }}
+      onError={() => {
+        setFailedAttemptId(attemptId);
+        onError?.();
+      }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
