@@ -6,8 +6,10 @@ import { spacing } from '@/theme';
 
 import { ScoreBar } from './ScoreBar';
 
-interface CriteriaBarsProps
-  extends Omit<ComponentProps<typeof ScoreBar>, 'label' | 'score' | 'detail'> {
+interface CriteriaBarsProps extends Omit<
+  ComponentProps<typeof ScoreBar>,
+  'label' | 'score' | 'detail'
+> {
   grade: Record<CriterionKey, number>;
 }
 
