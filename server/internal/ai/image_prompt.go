@@ -20,8 +20,8 @@ type canvas struct {
 
 func buildImagePrompt(request ImageRequest, target canvas) string {
 	lines := []string{
-		fmt.Sprintf("Create the background artwork for a %s thumbnail. Show one bold subject that conveys the topic "+
-			"and stays recognizable when the picture is only 168 pixels wide.", target.platform.Name),
+		"Create the background artwork for a creator's thumbnail. Show one bold subject that conveys the topic " +
+			"and stays recognizable when the picture is only 168 pixels wide.",
 		"Topic: " + quoteUserText(request.Title),
 	}
 	if request.ExtraPrompt != "" {
