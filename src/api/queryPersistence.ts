@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState } from '@tanstack/react-query';
+import { matchQuery, type DehydratedState } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -9,12 +9,15 @@ import {
 import Constants from 'expo-constants';
 
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
 /** Android cannot read an AsyncStorage value over 2 MB; this leaves room for multi-byte text. */
 export const MAX_CACHE_LENGTH = 1_000_000;
 export const MAX_PERSISTED_PAGE_COUNT = 10;
+
+const PUBLIC_QUERIES = { queryKey: queryKeys.config };
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
@@ -44,10 +47,11 @@ export async function startQueryPersistence(): Promise<void> {
   });
 }
 
-/** Stops saving and removes every query from memory and storage. */
+/** Stops saving and removes the account's queries from memory and storage. */
 export async function clearQueryCache(): Promise<void> {
   unsubscribe?.();
-  queryClient.clear();
+  queryClient.getMutationCache().clear();
+  queryClient.removeQueries({ predicate: (query) => !matchQuery(PUBLIC_QUERIES, query) });
   await persister.removeClient();
 }
 

@@ -1,0 +1,16 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { expo } from '../app.json';
+
+/** The release app's config, with its asset paths made relative to dev/. */
+const releaseConfig: ExpoConfig = JSON.parse(
+  JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'),
+);
+
+const config: ExpoConfig = {
+  ...releaseConfig,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: releaseConfig.icon },
+};
+
+export default config;

@@ -1,0 +1,35 @@
+import { requestApi } from './client';
+import type { Session, SocialAuthorization } from './types';
+
+export interface SocialCredential {
+  state: string;
+  code: string;
+  codeVerifier: string;
+}
+
+export async function sendSignInCode(email: string): Promise<void> {
+  await requestApi((api) => api.POST('/auth/code', { body: { email } }));
+}
+
+export function verifySignInCode(email: string, code: string): Promise<Session> {
+  return requestApi((api) => api.POST('/auth/verify', { body: { email, code } }));
+}
+
+export function startSocialSignIn(
+  providerId: string,
+  returnUrl: string,
+): Promise<SocialAuthorization> {
+  return requestApi((api) => api.POST('/auth/social/start', { body: { providerId, returnUrl } }));
+}
+
+export function completeSocialSignIn(credential: SocialCredential): Promise<Session> {
+  return requestApi((api) => api.POST('/auth/social', { body: credential }));
+}
+
+export async function revokeSession(): Promise<void> {
+  await requestApi((api) => api.DELETE('/auth/session'));
+}
+
+export async function requestAccountDeletion(): Promise<void> {
+  await requestApi((api) => api.DELETE('/account'));
+}

@@ -1,0 +1,19 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+import { colors } from '@/theme';
+
+/** Screens draw their own headers. */
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+};
+
+/**
+ * A full-screen task that rises from the bottom. It stays in the main stack because an iOS modal
+ * would cover toasts and turn every screen pushed from it into another modal.
+ */
+export const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  ...STACK_OPTIONS,
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+};

@@ -1,0 +1,36 @@
+import { AuthRequest } from 'expo-auth-session';
+
+import { completeSocialSignIn, startSocialSignIn } from '@/api/auth';
+import type { Device } from '@/device';
+
+import { startSession } from './session';
+
+export const AUTH_RETURN_PATH = 'auth-return';
+
+/** The OAuth error for a declined request, and Apple's own name for it. */
+const CANCELLATION_ERRORS = new Set(['access_denied', 'user_cancelled_authorize']);
+
+/** Runs the OIDC code flow with PKCE and starts the session. Does nothing if the user cancels. */
+export async function signInWithProvider(device: Device, providerId: string): Promise<void> {
+  const returnUrl = device.createReturnUrl(AUTH_RETURN_PATH);
+  const { authorizationEndpoint, ...config } = await startSocialSignIn(providerId, returnUrl);
+  const request = new AuthRequest(config);
+  const authorizationUrl = await request.makeAuthUrlAsync({ authorizationEndpoint });
+
+  // `promptAsync` would wait for `redirectUri`, which is the server's callback and not the app's link.
+  const redirectUrl = await device.openAuthSession(authorizationUrl, returnUrl);
+  if (redirectUrl === null) return;
+
+  const result = request.parseReturnUrl(redirectUrl);
+  if (result.type === 'error' && CANCELLATION_ERRORS.has(result.error?.code ?? '')) return;
+  if (result.type !== 'success' || !result.params.code || !request.codeVerifier) {
+    throw new Error(`authorization with provider ${providerId} failed`, { cause: result });
+  }
+
+  const session = await completeSocialSignIn({
+    state: request.state,
+    code: result.params.code,
+    codeVerifier: request.codeVerifier,
+  });
+  await startSession(device, session);
+}
