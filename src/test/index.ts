@@ -7,6 +7,7 @@ import { queryClient } from '@/api/queryClient';
 import { clearQueryCache } from '@/api/queryPersistence';
 import { endSession, setSessionToken } from '@/api/session';
 
+import { installFakeWebSocket } from './fakeWebSocket';
 import { stubApi, TEST_API_URL } from './stubApi';
 
 export * from './fakeDevice';
@@ -32,4 +33,5 @@ beforeEach(async () => {
   setApiBaseUrl(TEST_API_URL);
   setSessionToken(TEST_TOKEN);
   stubApi();
+  installFakeWebSocket();
 });

@@ -1,4 +1,12 @@
-import { createContext, createElement, Fragment, use, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  createElement,
+  Fragment,
+  use,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 /** A component that the entry point can put around the navigator, inside every provider. */
 export const FrameContext = createContext<ComponentType<PropsWithChildren>>(Fragment);
