@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { showToast } from '@/components/ui';
+import { PhotoPermissionDialog } from '@/components/upload/PhotoPermissionDialog';
+import { PermissionDeniedError, useDevice, type PickedImage } from '@/device';
+
+export interface ImagePicker {
+  /** Resolves to null after a cancellation or a failure, which the hook shows itself. */
+  pickImage: () => Promise<PickedImage | null>;
+  isPicking: boolean;
+  /** Render it anywhere in the screen. */
+  permissionSheet: ReactElement;
+}
+
+/** Picks a photo library image of at most `maxDimension` pixels a side. */
+export function useImagePicker(maxDimension: number): ImagePicker {
+  const device = useDevice();
+  const pick = useMutation({
+    mutationFn: () => device.pickImage(maxDimension),
+    onError: (error) => {
+      if (error instanceof PermissionDeniedError) return;
+      showToast("We couldn't open that image. Choose a JPG, PNG or WebP.", 'error');
+    },
+  });
+
+  return {
+    pickImage: () => pick.mutateAsync().catch(() => null),
+    isPicking: pick.isPending,
+    permissionSheet: (
+      <PhotoPermissionDialog
+        permission="read"
+        visible={pick.error instanceof PermissionDeniedError}
+        onClose={pick.reset}
+      />
+    ),
+  };
+}
