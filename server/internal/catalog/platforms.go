@@ -39,8 +39,8 @@ var Platforms = []Platform{
 		ID: "youtube", Name: "YouTube", Width: 1280, Height: 720, DefaultHeadlinePosition: PositionLeft,
 		Watermark: image.Rect(40, 632, 290, 688),
 		Layouts: map[string]Layout{
-			PositionLeft:   {image.Rect(60, 104, 790, 616), image.Rect(880, 36, 1240, 166), image.Rect(840, 200, 1240, 600)},
-			PositionRight:  {image.Rect(490, 110, 1220, 610), image.Rect(40, 36, 400, 166), image.Rect(40, 200, 440, 600)},
+			PositionLeft:   {image.Rect(56, 104, 752, 616), image.Rect(880, 36, 1240, 166), image.Rect(840, 200, 1240, 600)},
+			PositionRight:  {image.Rect(528, 110, 1224, 610), image.Rect(40, 36, 400, 166), image.Rect(40, 200, 440, 600)},
 			PositionTop:    {image.Rect(60, 44, 1220, 310), image.Rect(40, 480, 400, 610), image.Rect(840, 330, 1240, 600)},
 			PositionBottom: {image.Rect(60, 344, 1220, 610), image.Rect(880, 36, 1240, 166), image.Rect(40, 36, 440, 324)},
 		},
@@ -72,7 +72,7 @@ var Platforms = []Platform{
 		ID: "twitter", Name: "X", Width: 1500, Height: 500, DefaultHeadlinePosition: PositionLeft,
 		Watermark: image.Rect(1196, 392, 1410, 440),
 		Layouts: map[string]Layout{
-			PositionLeft:   {image.Rect(90, 60, 910, 320), image.Rect(1110, 60, 1410, 160), image.Rect(1030, 176, 1410, 376)},
+			PositionLeft:   {image.Rect(90, 60, 880, 320), image.Rect(1110, 60, 1410, 160), image.Rect(1030, 176, 1410, 376)},
 			PositionRight:  {image.Rect(590, 100, 1410, 380), image.Rect(90, 60, 390, 150), image.Rect(90, 166, 570, 320)},
 			PositionTop:    {image.Rect(90, 60, 1410, 250), image.Rect(420, 340, 720, 440), image.Rect(780, 266, 1180, 440)},
 			PositionBottom: {image.Rect(400, 240, 1180, 440), image.Rect(1110, 60, 1410, 160), image.Rect(90, 60, 490, 224)},
@@ -82,8 +82,8 @@ var Platforms = []Platform{
 		ID: "facebook", Name: "Facebook", Width: 1200, Height: 630, DefaultHeadlinePosition: PositionLeft,
 		Watermark: image.Rect(36, 548, 268, 600),
 		Layouts: map[string]Layout{
-			PositionLeft:   {image.Rect(56, 94, 740, 536), image.Rect(824, 32, 1164, 152), image.Rect(784, 200, 1164, 600)},
-			PositionRight:  {image.Rect(460, 94, 1144, 536), image.Rect(36, 32, 376, 152), image.Rect(36, 180, 416, 530)},
+			PositionLeft:   {image.Rect(52, 94, 704, 536), image.Rect(824, 32, 1164, 152), image.Rect(784, 200, 1164, 600)},
+			PositionRight:  {image.Rect(496, 94, 1148, 536), image.Rect(36, 32, 376, 152), image.Rect(36, 180, 416, 530)},
 			PositionTop:    {image.Rect(56, 40, 1144, 280), image.Rect(36, 410, 376, 530), image.Rect(784, 300, 1164, 600)},
 			PositionBottom: {image.Rect(56, 296, 1144, 536), image.Rect(824, 32, 1164, 152), image.Rect(36, 32, 416, 280)},
 		},
