@@ -1,4 +1,4 @@
-// Replaces native modules with the mocks that their packages publish.
+// Replaces native modules with the mocks that their packages publish, and expo-crypto with Node's.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,6 +14,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: () => crypto.randomUUID(),
+    getRandomValues: (array: Uint8Array) => crypto.getRandomValues(array),
+    digestStringAsync: async (algorithm: string, data: string, { encoding = 'hex' } = {}) =>
+      crypto.createHash(algorithm).update(data).digest(encoding),
+  };
+});
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 require('react-native-reanimated').setUpTests();
