@@ -27,21 +27,20 @@ export function useBilling(): UseQueryResult<Billing> {
 
 /** Has the server ask the checkout provider for the subscription, then refetches the plan. */
 export async function refreshBilling(): Promise<void> {
-  try {
-    const billing = await requestApi((api) => api.POST('/billing/refresh'));
-    queryClient.setQueryData(billingQuery.queryKey, billing);
-  } finally {
-    // A webhook may have changed the plan even if the provider does not answer now.
-    await refreshAccount();
-  }
+  // A webhook can still have changed the plan when the provider does not answer.
+  await requestApi((api) => api.POST('/billing/refresh')).catch(() => undefined);
+  await Promise.all([
+    refreshAccount(),
+    queryClient.invalidateQueries({ queryKey: queryKeys.billing }),
+  ]);
 }
 
-/** Opens the hosted page that subscribes to a plan, or that moves the subscription to it. */
+/** Opens the hosted page that subscribes or switches to a plan. For Starter, it cancels. */
 export function useOpenCheckout(): UseMutationResult<void, Error, PlanId> {
   const device = useDevice();
   return useMutation({
     mutationFn: async (plan) => {
-      const body = { plan, returnUrl: device.createReturnUrl(RETURN_ROUTE) };
+      const body = { plan, returnUrl: `${device.createReturnUrl(RETURN_ROUTE)}?plan=${plan}` };
       const { url } = await requestApi((api) => api.POST('/billing/checkout', { body }));
       await device.openExternalPage(url);
     },

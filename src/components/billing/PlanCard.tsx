@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Plan } from '@/api/types';
+import { Card, Divider, Icon, Text, Touchable } from '@/components/ui';
+import { playHaptic } from '@/lib/haptics';
+import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
+import { colors, spacing } from '@/theme';
+
+const QUOTA_NAMES = Object.keys(QUOTA_UNITS) as QuotaName[];
+
+interface PlanCardProps {
+  plan: Plan;
+  /** The price, or "Your plan". */
+  detail?: string;
+  selected: boolean;
+  /** Without it the plan cannot be chosen. */
+  onSelect?: () => void;
+}
+
+function describeFeatures(plan: Plan): string {
+  if (plan.hasProFeatures) {
+    return 'No watermark, plus studio quality, brand styles, your logos and full analytics';
+  }
+  return plan.watermarked ? 'Watermark on images' : 'No watermark';
+}
+
+export function PlanCard({ plan, detail, selected, onSelect }: PlanCardProps): ReactElement {
+  const limits = QUOTA_NAMES.map((quota) => `${plan[quota]} ${quota}`);
+  const label = [plan.name, detail, ...limits, describeFeatures(plan)].filter(Boolean).join(', ');
+
+  const card = (
+    <Card style={[styles.card, selected && styles.selected]}>
+      <View style={styles.header}>
+        {onSelect && (
+          <Icon
+            name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={22}
+            color={selected ? 'accent' : 'textSecondary'}
+          />
+        )}
+        <Text variant="heading" style={styles.name}>
+          {plan.name}
+        </Text>
+        <Text variant="label" color={onSelect ? 'text' : 'textSecondary'}>
+          {detail}
+        </Text>
+      </View>
+      <View style={styles.limits}>
+        {QUOTA_NAMES.map((quota) => (
+          <View key={quota}>
+            <Text variant="bodyStrong" style={styles.count}>
+              {plan[quota]}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {quota}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Divider />
+      <Text variant="bodySmall">{describeFeatures(plan)}</Text>
+    </Card>
+  );
+
+  if (!onSelect) {
+    return (
+      <View accessible role="group" aria-label={label}>
+        {card}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => {
+        playHaptic('selection');
+        onSelect();
+      }}
+    >
+      {card}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  selected: {
+    borderColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colors.accent,
+  },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1 },
+  limits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  count: { fontSize: 19 },
+});

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { refreshBilling } from '@/api/billing';
+import type { Billing, Plan, PlanId, Usage } from '@/api/types';
+import { FadeIn, Notice, Screen, Text, UnderlinedTitle } from '@/components/ui';
+import {
+  describePaywallReason,
+  findRecommendedPlan,
+  formatPrice,
+  getLiveSubscription,
+  type PaywallReason,
+} from '@/lib/paywall';
+import { spacing } from '@/theme';
+
+import { PastDueNotice } from './PastDueNotice';
+import { PaywallFooter } from './PaywallFooter';
+import { PlanCard } from './PlanCard';
+
+interface PlanChooserProps {
+  plans: Plan[];
+  usage: Usage;
+  billing: Billing;
+  reason?: PaywallReason;
+  wasCheckoutCanceled: boolean;
+}
+
+export function PlanChooser({
+  plans,
+  usage,
+  billing,
+  reason,
+  wasCheckoutCanceled,
+}: PlanChooserProps): ReactElement {
+  const [chosenPlanId, setChosenPlanId] = useState<PlanId>();
+  const subscription = getLiveSubscription(billing);
+  const { title, message } = describePaywallReason(reason, usage, subscription);
+
+  function isSelectable({ id }: Plan): boolean {
+    if (id === usage.plan || !billing.isAvailable || subscription?.status === 'past_due') {
+      return false;
+    }
+    // Choosing Starter means cancelling.
+    return id !== 'starter' || subscription?.cancelsAtPeriodEnd === false;
+  }
+
+  function describePrice({ id }: Plan): string | undefined {
+    if (id === usage.plan) return 'Your plan';
+    if (id === 'starter') return 'Free';
+    const price = billing.prices.find(({ plan }) => plan === id);
+    return price && formatPrice(price);
+  }
+
+  const selectedPlanId = chosenPlanId ?? findRecommendedPlan(plans, usage, reason)?.id;
+  const selectedPlan = plans.find((plan) => plan.id === selectedPlanId && isSelectable(plan));
+
+  return (
+    <Screen
+      header="close"
+      onRefresh={refreshBilling}
+      contentStyle={styles.content}
+      footer={<PaywallFooter billing={billing} selectedPlan={selectedPlan} />}
+    >
+      <View style={styles.heading}>
+        <UnderlinedTitle>{title}</UnderlinedTitle>
+        <Text variant="bodySmall" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+      <PastDueNotice hasAction={false} />
+      {wasCheckoutCanceled && (
+        <Notice message="You left checkout. Nothing changed, and you weren't charged." />
+      )}
+      {!billing.isAvailable && (
+        <Notice
+          tone="warning"
+          title="Purchases are unavailable right now"
+          message="Your current plan keeps working."
+          actionLabel="Check again"
+          onAction={refreshBilling}
+        />
+      )}
+      <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+        {plans.map((plan, index) => (
+          <FadeIn key={plan.id} index={index}>
+            <PlanCard
+              plan={plan}
+              detail={describePrice(plan)}
+              selected={plan === selectedPlan}
+              onSelect={isSelectable(plan) ? () => setChosenPlanId(plan.id) : undefined}
+            />
+          </FadeIn>
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  heading: { gap: spacing.xs },
+  plans: { gap: spacing.md },
+});

@@ -1,0 +1,26 @@
+import { Image, type ImageSource } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getImageSource } from '@/api/images';
+import type { Element } from '@/api/types';
+
+import { TransparencyGrid } from './TransparencyGrid';
+
+type ElementImageProps = { element: Pick<Element, 'imageKey'> } | { source: ImageSource };
+
+/** A stored element or a local image, on a checkerboard. It fills its parent. */
+export function ElementImage(props: ElementImageProps): ReactElement {
+  const source = 'element' in props ? getImageSource(props.element.imageKey) : props.source;
+  return (
+    <View aria-hidden style={styles.container}>
+      <TransparencyGrid />
+      <Image source={source} contentFit="contain" style={styles.image} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  image: { width: '76%', height: '72%' },
+});
