@@ -1,0 +1,137 @@
+package typeset
+
+import "math"
+
+const (
+	maxLineCount = 10
+	// preferredLineCount is the number of lines above which each further line multiplies the score by extraLineFactor.
+	preferredLineCount = 2
+	extraLineFactor    = 0.87
+
+	// Line spacing, in ems: the least gap between a baseline and the capitals below it, and between any two lines' ink.
+	capitalGap = 0.25
+	inkGap     = 0.1
+)
+
+// breakPolicy is one step in relaxing where lines may break.
+type breakPolicy struct {
+	lowestKind breakKind
+	// scoreFactor discounts the font size that the policy reaches.
+	scoreFactor float64
+}
+
+var (
+	typedPolicy    = breakPolicy{typedBreak, 1}
+	wordPolicy     = breakPolicy{wordBreak, 1}
+	syllablePolicy = breakPolicy{syllableBreak, 0.75}
+	graphemePolicy = breakPolicy{graphemeBreak, 0.7}
+)
+
+// arrangement is one way to break the text into lines, with the largest font size at which it fits.
+type arrangement struct {
+	lines []shapedLine
+	// ink is in ems from the first baseline, with every line's ink starting at x = 0.
+	ink       Box
+	linePitch float64
+	fontSize  float64
+	score     float64
+}
+
+// fitter searches the arrangements of one text.
+type fitter struct {
+	shaper    *shaper
+	text      styledText
+	options   Options
+	breaker   lineBreaker
+	capHeight float64
+}
+
+func newFitter(textShaper *shaper, text styledText, options Options) fitter {
+	return fitter{
+		shaper:  textShaper,
+		text:    text,
+		options: options,
+		breaker: lineBreaker{
+			graphemes:       text.graphemes,
+			offsets:         textShaper.measureOffsets(text, len(text.graphemes)),
+			lastLineOffsets: textShaper.measureOffsets(text, 0),
+		},
+		capHeight: textShaper.measureCapHeight(options.FontID),
+	}
+}
+
+// findBestArrangement keeps typed line breaks, and keeps words whole, unless the result would be illegible.
+func (f fitter) findBestArrangement() arrangement {
+	if count := f.text.typedLineCount; count > 1 && count <= maxLineCount {
+		candidates := f.breaker.balanceLines(f.breaker.listBreaks(typedBreak), count)
+		if typed := f.arrange(candidates[len(candidates)-1], typedPolicy); typed.fontSize >= f.options.LegibleFontSize {
+			return typed
+		}
+	}
+	best := f.improve(f.improve(arrangement{}, wordPolicy), syllablePolicy)
+	if best.fontSize < f.options.LegibleFontSize {
+		best = f.improve(best, graphemePolicy)
+	}
+	return best
+}
+
+// improve returns the highest-scoring of best and the arrangements that policy allows.
+func (f fitter) improve(best arrangement, policy breakPolicy) arrangement {
+	for _, lines := range f.breaker.balanceLines(f.breaker.listBreaks(policy.lowestKind), maxLineCount) {
+		// Shaping is the expensive step, so stop once the area's height alone rules out further lines.
+		sizeLimit := float64(f.options.Area.Dy()) / (float64(len(lines)-1) * (f.capHeight + capitalGap))
+		if sizeLimit*policy.scoreFactor <= best.score {
+			break
+		}
+		if candidate := f.arrange(lines, policy); candidate.score > best.score {
+			best = candidate
+		}
+	}
+	return best
+}
+
+func (f fitter) arrange(lines []span, policy breakPolicy) arrangement {
+	result := arrangement{linePitch: f.capHeight + capitalGap}
+	accentStart := f.findAccentStart(lines)
+	for index, line := range lines {
+		shaped := f.shaper.shapeLine(f.text, line, accentStart)
+		if index > 0 {
+			result.linePitch = max(result.linePitch, result.lines[index-1].ink.Bottom-shaped.ink.Top+inkGap)
+		}
+		result.lines = append(result.lines, shaped)
+	}
+	for index, line := range result.lines {
+		result.ink = result.ink.union(line.ink.transform(1, -line.ink.Left, float64(index)*result.linePitch))
+	}
+	if result.ink.isEmpty() {
+		return arrangement{}
+	}
+
+	// One pixel on each side absorbs the rounding of the ink to whole pixels.
+	area, margins := f.options.Area.Inset(1), 2*f.options.Margin
+	result.fontSize = min(
+		float64(area.Dx())/(result.ink.getWidth()+margins),
+		float64(area.Dy())/(result.ink.Bottom-result.ink.Top+margins),
+		f.options.MaxCapHeight/f.capHeight,
+	)
+	// Below the legible size, only the size counts.
+	preference := math.Pow(extraLineFactor, float64(max(len(lines)-preferredLineCount, 0)))
+	result.score = policy.scoreFactor * max(result.fontSize*preference, min(result.fontSize, f.options.LegibleFontSize))
+	return result
+}
+
+// findAccentStart returns the first grapheme of the last line, or of the last word when there is one line.
+func (f fitter) findAccentStart(lines []span) int {
+	if len(lines) > 1 {
+		return lines[len(lines)-1].start
+	}
+	hasLetters := false
+	for index := lines[0].end - 1; index > 0; index-- {
+		cluster := f.text.graphemes[index]
+		hasLetters = hasLetters || cluster.script.Strong() || cluster.isDigit()
+		if hasLetters && f.text.graphemes[index-1].isSpace() {
+			return index
+		}
+	}
+	return lines[0].end
+}
