@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
@@ -13,10 +13,17 @@ interface OptionRowProps {
   selected: boolean;
   onPress: () => void;
   icon?: IconName;
+  leading?: ReactNode;
 }
 
 /** One choice of a single-selection list, such as a Sheet's. */
-export function OptionRow({ label, selected, onPress, icon }: OptionRowProps): ReactElement {
+export function OptionRow({
+  label,
+  selected,
+  onPress,
+  icon,
+  leading,
+}: OptionRowProps): ReactElement {
   const color = selected ? 'accent' : 'text';
   return (
     <Touchable
@@ -29,6 +36,7 @@ export function OptionRow({ label, selected, onPress, icon }: OptionRowProps): R
       }}
       style={[styles.row, selected && styles.selected]}
     >
+      {leading}
       {icon && <Icon name={icon} color={color} />}
       <Text variant={selected ? 'bodyStrong' : 'body'} color={color} style={styles.label}>
         {label}

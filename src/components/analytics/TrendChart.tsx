@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { TrendPoint } from '@/api/types';
+import { Text } from '@/components/ui';
+import { formatDate } from '@/lib/format';
+import { playHaptic } from '@/lib/haptics';
+import {
+  calculateTrendLayout,
+  findNearestIndex,
+  formatTrendPoint,
+  summarizeTrend,
+} from '@/lib/trend';
+import { colors, radii, spacing } from '@/theme';
+
+import { TrendPlot } from './TrendPlot';
+
+const CHART_HEIGHT = 144;
+const PLOT_INSET = { left: 32, right: 8, top: 12, bottom: 6 };
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A line chart whose points are selected by a tap, a horizontal drag or a screen reader. */
+export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactElement {
+  const [width, setWidth] = useState(0);
+  const [selection, setSelection] = useState<TrendPoint>();
+  // The latest point is selected by default, and again when a refresh replaces the selected one.
+  const selectedIndex =
+    selection && trend.includes(selection) ? trend.indexOf(selection) : trend.length - 1;
+  const selectedPoint = trend[selectedIndex];
+  const selectedLabel = selectedPoint && formatTrendPoint(selectedPoint);
+
+  const area = {
+    left: PLOT_INSET.left,
+    top: PLOT_INSET.top,
+    width: width - PLOT_INSET.left - PLOT_INSET.right,
+    height: CHART_HEIGHT - PLOT_INSET.top - PLOT_INSET.bottom,
+  };
+  const layout = calculateTrendLayout(trend, area);
+  const selectedFraction = selectedIndex / Math.max(1, trend.length - 1);
+
+  function selectIndex(index: number): void {
+    if (index === selectedIndex || !trend[index]) return;
+    playHaptic('selection');
+    setSelection(trend[index]);
+  }
+
+  const handleTouch = ({ x }: { x: number }): void => selectIndex(findNearestIndex(layout, x));
+  const gesture = Gesture.Race(
+    Gesture.Pan().activeOffsetX([-spacing.sm, spacing.sm]).runOnJS(true).onUpdate(handleTouch),
+    Gesture.Tap().runOnJS(true).onEnd(handleTouch),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={summarizeTrend(trend)}
+        aria-valuetext={selectedLabel}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {/* The spacers keep the tooltip above the selected point and inside the chart. */}
+        <View style={styles.tooltipRow}>
+          <View style={{ flexGrow: selectedFraction }} />
+          <Text variant="captionStrong" color="textInverse" style={styles.tooltip}>
+            {selectedLabel}
+          </Text>
+          <View style={{ flexGrow: 1 - selectedFraction }} />
+        </View>
+        <View style={styles.plot}>
+          {width > 0 && (
+            <TrendPlot
+              layout={layout}
+              area={area}
+              selectedIndex={selectedIndex}
+              width={width}
+              height={CHART_HEIGHT}
+            />
+          )}
+        </View>
+        <View style={styles.dateAxis}>
+          {trend
+            .filter((_, index) => index === 0 || index === trend.length - 1)
+            .map((point, index) => (
+              <Text key={index} variant="caption" color="textSecondary">
+                {formatDate(point.createdAt)}
+              </Text>
+            ))}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  tooltipRow: { flexDirection: 'row', paddingLeft: PLOT_INSET.left - PLOT_INSET.right },
+  tooltip: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.image,
+    backgroundColor: colors.inverseSurface,
+  },
+  plot: { height: CHART_HEIGHT },
+  dateAxis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: PLOT_INSET.left,
+    paddingRight: PLOT_INSET.right,
+  },
+});

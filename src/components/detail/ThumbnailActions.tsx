@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/api/network';
+import type { Thumbnail } from '@/api/types';
+import { Card, ListRow, Text } from '@/components/ui';
+import { useThumbnailExport } from '@/hooks/useThumbnailExport';
+import { spacing } from '@/theme';
+
+import { ActionTile } from './ActionTile';
+
+export function ThumbnailActions({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
+  const isOffline = !useIsOnline();
+  const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionSheet } =
+    useThumbnailExport();
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.tiles}>
+        <ActionTile
+          icon="download-outline"
+          label="Download"
+          loading={isSaving}
+          disabled={isOffline}
+          onPress={() => saveThumbnail(thumbnail)}
+        />
+        <ActionTile
+          icon="share-outline"
+          label="Share"
+          loading={isSharing}
+          disabled={isOffline}
+          onPress={() => shareThumbnail(thumbnail)}
+        />
+        {thumbnail.source === 'generated' && (
+          <ActionTile
+            icon="text-outline"
+            label="Headline"
+            accessibleName="Edit headline"
+            disabled={isOffline}
+            onPress={() => router.push(`/headline/${thumbnail.id}`)}
+          />
+        )}
+        <ActionTile
+          icon="ribbon-outline"
+          label={thumbnail.latestGrade ? 'Re-grade' : 'Grade'}
+          disabled={isOffline}
+          onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}`)}
+        />
+      </View>
+      <Card style={styles.compareCard}>
+        <ListRow
+          icon="git-compare-outline"
+          title="Compare with…"
+          subtitle="See which of two options is stronger."
+          disabled={isOffline}
+          onPress={() => router.push(`/compare?thumbAId=${thumbnail.id}`)}
+        />
+      </Card>
+      {isOffline && (
+        <Text variant="caption" color="textSecondary" align="center">
+          These actions and Delete need a connection.
+        </Text>
+      )}
+      {permissionSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  compareCard: { paddingVertical: 0 },
+});

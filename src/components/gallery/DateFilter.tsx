@@ -1,0 +1,79 @@
+import { subDays } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, OptionRow, Sheet } from '@/components/ui';
+import {
+  formatDateRange,
+  isCustomDateRange,
+  PRESET_DATE_RANGES,
+  type CustomDateRange,
+  type DateRange,
+} from '@/lib/dateRange';
+
+import { DateRangeFields } from './DateRangeFields';
+import { FilterChip } from './FilterChip';
+
+const DEFAULT_RANGE_DAY_COUNT = 14;
+
+interface DateFilterProps {
+  value: DateRange | undefined;
+  onChange: (value: DateRange | undefined) => void;
+}
+
+/** A filter chip that opens a sheet of preset ranges and a custom one. */
+export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [draftRange, setDraftRange] = useState<CustomDateRange>();
+
+  function openSheet(): void {
+    setDraftRange(isCustomDateRange(value) ? value : undefined);
+    setIsOpen(true);
+  }
+
+  function selectRange(range: DateRange | undefined): void {
+    setIsOpen(false);
+    onChange(range);
+  }
+
+  function startCustomRange(): void {
+    const endDate = new Date();
+    setDraftRange(draftRange ?? { startDate: subDays(endDate, DEFAULT_RANGE_DAY_COUNT), endDate });
+  }
+
+  return (
+    <>
+      <FilterChip name="Date" valueLabel={value && formatDateRange(value)} onPress={openSheet} />
+      <Sheet
+        visible={isOpen}
+        title="Date"
+        onClose={() => setIsOpen(false)}
+        footer={
+          draftRange && <Button label="Apply dates" onPress={() => selectRange(draftRange)} />
+        }
+      >
+        <View role="radiogroup" aria-label="Date">
+          <OptionRow
+            label="Any time"
+            selected={!draftRange && !value}
+            onPress={() => selectRange(undefined)}
+          />
+          {PRESET_DATE_RANGES.map((preset) => (
+            <OptionRow
+              key={preset.label}
+              label={preset.label}
+              selected={!draftRange && value === preset}
+              onPress={() => selectRange(preset)}
+            />
+          ))}
+          <OptionRow
+            label="Choose dates"
+            selected={draftRange !== undefined}
+            onPress={startCustomRange}
+          />
+        </View>
+        {draftRange && <DateRangeFields value={draftRange} onChange={setDraftRange} />}
+      </Sheet>
+    </>
+  );
+}
