@@ -153,11 +153,12 @@ paths:
           application/json:
             schema:
               type: object
-              required: [state, code, codeVerifier]
+              required: [state, code, codeVerifier, nonce]
               properties:
                 state: { type: string }
                 code: { type: string }
                 codeVerifier: { type: string }
+                nonce: { type: string, description: The start response's `extraParams.nonce`. }
       responses:
         '200':
           description: The session.

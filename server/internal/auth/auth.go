@@ -1,0 +1,50 @@
+// Package auth signs users in with emailed codes and manages their sessions.
+package auth
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"thumbstamp/server/internal/mail"
+	"thumbstamp/server/internal/ratelimit"
+)
+
+// Dependencies are what a Service needs.
+type Dependencies struct {
+	DB      *gorm.DB
+	Mail    mail.Sender
+	Limiter *ratelimit.Limiter
+	Secret  []byte // Signs tokens and keys the hashes of codes.
+	Now     func() time.Time
+}
+
+// Service issues and verifies sign-in codes and session tokens.
+type Service struct {
+	Dependencies
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{dependencies}
+}
+
+// PurgeExpired deletes expired codes and sessions.
+func (s *Service) PurgeExpired(ctx context.Context) error {
+	db := s.DB.WithContext(ctx)
+	return errors.Join(
+		db.Delete(&SignInCode{}, "expires_at <= ?", s.Now()).Error,
+		db.Delete(&session{}, "expires_at <= ?", s.Now()).Error,
+	)
+}
+
+// EraseSignInState removes the code and the rate limit keys of a deleted account.
+func (s *Service) EraseSignInState(ctx context.Context, userID uuid.UUID, email string) error {
+	return errors.Join(
+		s.DB.WithContext(ctx).Delete(&SignInCode{}, "email = ?", email).Error,
+		s.Limiter.DeleteUserKeys(ctx, userID.String(), email),
+	)
+}

@@ -1,0 +1,105 @@
+package auth
+
+import (
+	"context"
+	"crypto/hmac"
+	"crypto/rand"
+	"crypto/sha256"
+	"fmt"
+	"math/big"
+	"strings"
+	"time"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+	"gorm.io/gorm/clause"
+
+	"thumbstamp/server/internal/apperror"
+	"thumbstamp/server/internal/ratelimit"
+	"thumbstamp/server/internal/text"
+	"thumbstamp/server/internal/user"
+)
+
+const (
+	codeLifetime    = 10 * time.Minute
+	maxCodeAttempts = 5
+	codeRange       = 1_000_000
+)
+
+// SignInCode is the latest code sent to an email.
+type SignInCode struct {
+	Email        string `gorm:"primaryKey"`
+	CodeHash     []byte
+	AttemptCount int
+	ExpiresAt    time.Time
+}
+
+// SendCode emails a new code, which replaces the previous one.
+func (s *Service) SendCode(ctx context.Context, email, clientAddress string) error {
+	email, err := user.NormalizeEmail(email)
+	if err != nil {
+		return err
+	}
+	if err := s.Limiter.Consume(ctx, ratelimit.SignInsPerAddress, clientAddress); err != nil {
+		return err
+	}
+	if err := s.Limiter.Consume(ctx, ratelimit.CodesPerEmail, email); err != nil {
+		return err
+	}
+
+	number, err := rand.Int(rand.Reader, big.NewInt(codeRange))
+	if err != nil {
+		return fmt.Errorf("generate sign-in code: %w", err)
+	}
+	code := fmt.Sprintf("%06d", number)
+	row := SignInCode{Email: email, CodeHash: s.hashCode(email, code), ExpiresAt: s.Now().Add(codeLifetime)}
+	if err := s.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
+		return fmt.Errorf("store sign-in code: %w", err)
+	}
+	if err := s.Mail.SendSignInCode(ctx, email, code); err != nil {
+		return apperror.Wrap(err, apperror.ServiceUnavailable, "the sign-in email could not be sent")
+	}
+	return nil
+}
+
+// VerifyCode consumes the email's code and returns its account, which it creates on first use.
+func (s *Service) VerifyCode(ctx context.Context, email, code string) (user.User, error) {
+	email, err := user.NormalizeEmail(email)
+	if err != nil {
+		return user.User{}, err
+	}
+	db := s.DB.WithContext(ctx)
+	errInvalidCode := apperror.New(apperror.InvalidCode, "wrong or expired code")
+
+	// The attempt is counted before the comparison, so that parallel guesses cannot exceed the limit.
+	counted := db.Exec(
+		"UPDATE sign_in_codes SET attempt_count = attempt_count + 1 WHERE email = ? AND expires_at > ? AND attempt_count < ?",
+		email, s.Now(), maxCodeAttempts)
+	if counted.Error != nil {
+		return user.User{}, fmt.Errorf("count sign-in attempt: %w", counted.Error)
+	}
+	if counted.RowsAffected == 0 {
+		return user.User{}, errInvalidCode
+	}
+
+	consumed := db.Delete(&SignInCode{}, "email = ? AND code_hash = ?", email, s.hashCode(email, normalizeCode(code)))
+	if consumed.Error != nil {
+		return user.User{}, fmt.Errorf("consume sign-in code: %w", consumed.Error)
+	}
+	if consumed.RowsAffected == 0 {
+		return user.User{}, errInvalidCode
+	}
+	return user.FindOrCreate(db, email, s.Now())
+}
+
+func (s *Service) hashCode(email, code string) []byte {
+	hash := hmac.New(sha256.New, s.Secret)
+	hash.Write([]byte("sign-in code\x00" + email + "\x00" + code))
+	return hash.Sum(nil)
+}
+
+// normalizeCode removes the separators of a pasted code and converts full-width digits.
+func normalizeCode(code string) string {
+	isSeparator := func(character rune) bool { return text.IsInvisible(character) || unicode.Is(unicode.Dash, character) }
+	return strings.Join(strings.FieldsFunc(norm.NFKC.String(code), isSeparator), "")
+}
