@@ -29,6 +29,9 @@ const (
 	thaiFinalSigns    = "ะำๆ"
 )
 
+// costTolerance makes rounding error a tie, which the arrangement with the longer first lines wins.
+const costTolerance = 1e-6
+
 // span is a half-open range of grapheme indices.
 type span struct {
 	start, end int
@@ -48,7 +51,7 @@ func (p *paragraph) classifyBreaks(textSegmenter *segmenter.Segmenter, typedLine
 	for index := 1; index < len(p.graphemes); index++ {
 		previous, current := p.graphemes[index-1], &p.graphemes[index]
 		current.breakBefore = kindByOffset[current.offset]
-		isInsideWord := current.breakBefore == wordBreak && continuesUnspacedWord(previous, *current)
+		isInsideWord := current.breakBefore == wordBreak && continuesWord(previous, *current)
 		isThaiSyllable := current.breakBefore == graphemeBreak && startsThaiSyllable(previous, *current)
 		if isInsideWord || isThaiSyllable {
 			current.breakBefore = syllableBreak
@@ -56,16 +59,17 @@ func (p *paragraph) classifyBreaks(textSegmenter *segmenter.Segmenter, typedLine
 	}
 }
 
-// continuesUnspacedWord reports whether a break that UAX #14 allows between two CJK characters is likely to be inside
-// a word: the script does not change, hiragana inflects what precedes it, or a counter follows its number.
-func continuesUnspacedWord(previous, current grapheme) bool {
+// continuesWord reports whether a break that UAX #14 allows is likely to be inside a word. In CJK text that is where
+// the script does not change, where hiragana inflects what precedes it, and where a counter follows its number. In
+// other text it is wherever there is no space, as after a hyphen or a slash.
+func continuesWord(previous, current grapheme) bool {
 	switch current.script {
 	case language.Hiragana, language.Hangul:
-		return previous.script.Strong() || previous.isDigit()
+		return previous.isAlphanumeric()
 	case language.Han, language.Katakana:
-		return previous.script == current.script || previous.isDigit() || previous.runes[0] == 'ー'
+		return previous.script == current.script || (previous.script == language.Common && previous.isAlphanumeric())
 	default:
-		return false
+		return !previous.isSpace()
 	}
 }
 
@@ -132,7 +136,7 @@ func (b lineBreaker) balanceLines(breaks []int, maxLineCount int) [][]span {
 			for startIndex := lineCount - 1; startIndex < min(endIndex, len(previous)); startIndex++ {
 				line := b.trimSpace(span{breaks[startIndex], breaks[endIndex]})
 				width := offsets[line.end] - offsets[line.start]
-				if cost := previous[startIndex].cost + width*width*width*width; cost < current[endIndex].cost {
+				if cost := previous[startIndex].cost + width*width*width*width; cost <= current[endIndex].cost+costTolerance {
 					current[endIndex].cost, bestIndex = cost, startIndex
 				}
 			}

@@ -1,12 +1,15 @@
 package typeset
 
-import "math"
+import (
+	"math"
+	"slices"
+)
 
 const (
 	maxLineCount = 10
-	// preferredLineCount is the number of lines above which each further line multiplies the score by extraLineFactor.
+	// Each line above preferredLineCount, up to maxDiscountedLines of them, discounts an arrangement's score.
 	preferredLineCount = 2
-	extraLineFactor    = 0.87
+	maxDiscountedLines = 2
 
 	// Line spacing, in ems: the least gap between a baseline and the capitals below it, and between any two lines' ink.
 	capitalGap = 0.25
@@ -16,15 +19,16 @@ const (
 // breakPolicy is one step in relaxing where lines may break.
 type breakPolicy struct {
 	lowestKind breakKind
-	// scoreFactor discounts the font size that the policy reaches.
-	scoreFactor float64
+	// An arrangement's score is its font size times scoreFactor, and times extraLineFactor for each discounted line.
+	scoreFactor     float64
+	extraLineFactor float64
 }
 
 var (
-	typedPolicy    = breakPolicy{typedBreak, 1}
-	wordPolicy     = breakPolicy{wordBreak, 1}
-	syllablePolicy = breakPolicy{syllableBreak, 0.75}
-	graphemePolicy = breakPolicy{graphemeBreak, 0.7}
+	typedPolicy    = breakPolicy{typedBreak, 1, 1}
+	wordPolicy     = breakPolicy{wordBreak, 1, 0.87}
+	syllablePolicy = breakPolicy{syllableBreak, 0.75, 0.8}
+	graphemePolicy = breakPolicy{graphemeBreak, 0.7, 0.8}
 )
 
 // arrangement is one way to break the text into lines, with the largest font size at which it fits.
@@ -115,23 +119,24 @@ func (f fitter) arrange(lines []span, policy breakPolicy) arrangement {
 		f.options.MaxCapHeight/f.capHeight,
 	)
 	// Below the legible size, only the size counts.
-	preference := math.Pow(extraLineFactor, float64(max(len(lines)-preferredLineCount, 0)))
+	preference := math.Pow(policy.extraLineFactor, float64(min(max(len(lines)-preferredLineCount, 0), maxDiscountedLines)))
 	result.score = policy.scoreFactor * max(result.fontSize*preference, min(result.fontSize, f.options.LegibleFontSize))
 	return result
 }
 
-// findAccentStart returns the first grapheme of the last line, or of the last word when there is one line.
+// findAccentStart returns the first grapheme of the last line that has a letter or digit. When that is the first
+// line, it returns the first grapheme of the last such word, provided that another word precedes it.
 func (f fitter) findAccentStart(lines []span) int {
-	if len(lines) > 1 {
-		return lines[len(lines)-1].start
+	graphemes := f.text.graphemes
+	for _, line := range slices.Backward(lines[1:]) {
+		if slices.ContainsFunc(graphemes[line.start:line.end], grapheme.isAlphanumeric) {
+			return line.start
+		}
 	}
-	hasLetters := false
 	for index := lines[0].end - 1; index > 0; index-- {
-		cluster := f.text.graphemes[index]
-		hasLetters = hasLetters || cluster.script.Strong() || cluster.isDigit()
-		if hasLetters && f.text.graphemes[index-1].isSpace() {
+		if graphemes[index-1].isSpace() && slices.ContainsFunc(graphemes[index:], grapheme.isAlphanumeric) {
 			return index
 		}
 	}
-	return lines[0].end
+	return len(graphemes)
 }

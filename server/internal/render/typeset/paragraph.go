@@ -27,8 +27,8 @@ func (g grapheme) isSpace() bool {
 	return len(g.runes) == 1 && g.runes[0] == ' '
 }
 
-func (g grapheme) isDigit() bool {
-	return unicode.IsDigit(g.runes[0])
+func (g grapheme) isAlphanumeric() bool {
+	return unicode.In(g.runes[0], unicode.Letter, unicode.Digit)
 }
 
 // paragraph is normalized text with its segmentation.
