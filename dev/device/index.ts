@@ -5,7 +5,7 @@ import { clearCaches } from './files';
 import { createReturnUrl, openAuthSession, openExternalPage, openSettings } from './links';
 import { pickImage, saveToPhotos } from './photos';
 import { captureView, shareFile } from './sharing';
-import { downloadFile, uploadFile } from './transfer';
+import { downloadFile, prefetchImage, uploadFile } from './transfer';
 
 const TOKEN_KEY = 'thumbstamp.sessionToken';
 
@@ -20,6 +20,7 @@ export const browserDevice: Device = {
   saveToPhotos,
   shareFile,
   captureView,
+  prefetchImage,
   clearCaches,
   openSettings,
   createReturnUrl,

@@ -1,4 +1,10 @@
-import type { DownloadRequest, LocalFile, UploadRequest, UploadResponse } from '@/device';
+import type {
+  DownloadRequest,
+  LocalFile,
+  RemoteImage,
+  UploadRequest,
+  UploadResponse,
+} from '@/device';
 
 import { readFile, storeFile } from './files';
 
@@ -22,7 +28,17 @@ export function uploadFile(request: UploadRequest): Promise<UploadResponse> {
 }
 
 export async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
-  const response = await fetch(request.url, { headers: request.headers, signal: request.signal });
-  if (!response.ok) throw new Error(`GET ${request.url}: status ${response.status}`);
-  return storeFile(await response.blob(), request.fileName, request.mimeType);
+  const blob = await fetchBlob(request.url, { headers: request.headers, signal: request.signal });
+  return storeFile(blob, request.fileName, request.mimeType);
+}
+
+/** Fills the browser's HTTP cache. */
+export async function prefetchImage({ uri, headers }: RemoteImage): Promise<void> {
+  await fetchBlob(uri, { headers });
+}
+
+async function fetchBlob(url: string, options: RequestInit): Promise<Blob> {
+  const response = await fetch(url, options);
+  if (!response.ok) throw new Error(`GET ${url}: status ${response.status}`);
+  return response.blob();
 }

@@ -15,6 +15,11 @@ export interface PickedImage extends LocalFile {
   height: number;
 }
 
+export interface RemoteImage {
+  uri: string;
+  headers: Record<string, string>;
+}
+
 export interface UploadRequest {
   url: string;
   headers: Record<string, string>;
@@ -78,6 +83,8 @@ export interface Device {
   shareFile(file: LocalFile): Promise<void>;
   /** Renders `view` to a PNG. */
   captureView(view: View, options: CaptureOptions): Promise<LocalFile>;
+  /** Stores an image in the cache that `Image` reads while offline. Rejects if it cannot. */
+  prefetchImage(source: RemoteImage): Promise<void>;
   /** Deletes cached images and the files that this interface created. */
   clearCaches(): Promise<void>;
 

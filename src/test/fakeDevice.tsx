@@ -39,6 +39,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
       uri: `file:///cache/${fileName}`,
       mimeType: 'image/png' as const,
     })),
+    prefetchImage: jest.fn(async () => {}),
     clearCaches: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     createReturnUrl: jest.fn((path) => `thumbstamp://${path}`),

@@ -1,10 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { clearCaches, moveToCache } from './cache';
+import { clearCaches, moveToCache, prefetchImage } from './cache';
 
 jest.mock('expo-image', () => ({
-  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+  Image: { prefetch: jest.fn(), clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
 
 function createTemporaryFile(content: string) {
@@ -20,6 +20,27 @@ describe('moveToCache', () => {
     const uri = await moveToCache(createTemporaryFile('second'), 'card.png');
 
     await expect(new File(uri).text()).resolves.toBe('second');
+  });
+});
+
+describe('prefetchImage', () => {
+  const source = { uri: 'https://api.example.com/images/key', headers: { Authorization: 'token' } };
+
+  it('stores the image on disk, with its headers', async () => {
+    jest.mocked(Image.prefetch).mockResolvedValue(true);
+
+    await prefetchImage(source);
+
+    expect(Image.prefetch).toHaveBeenCalledWith(source.uri, {
+      headers: source.headers,
+      cachePolicy: 'disk',
+    });
+  });
+
+  it('rejects when the image was not stored', async () => {
+    jest.mocked(Image.prefetch).mockResolvedValue(false);
+
+    await expect(prefetchImage(source)).rejects.toThrow(source.uri);
   });
 });
 

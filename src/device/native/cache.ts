@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import type { RemoteImage } from '../types';
+
 function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, 'images');
 }
@@ -18,6 +20,11 @@ export async function moveToCache(uri: string, fileName?: string): Promise<strin
   const destination = prepareCacheFile(fileName ?? source.name);
   await source.move(destination, { overwrite: true });
   return destination.uri;
+}
+
+export async function prefetchImage({ uri, headers }: RemoteImage): Promise<void> {
+  const isCached = await Image.prefetch(uri, { headers, cachePolicy: 'disk' });
+  if (!isCached) throw new Error(`prefetch of ${uri} failed`);
 }
 
 export async function clearCaches(): Promise<void> {

@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
 
 import type { Device } from '../types';
-import { clearCaches } from './cache';
+import { clearCaches, prefetchImage } from './cache';
 import { DatePicker } from './DatePicker';
 import { pickImage, saveToPhotos } from './photos';
 import { captureView, shareFile } from './sharing';
@@ -36,6 +36,7 @@ export const nativeDevice: Device = {
   saveToPhotos,
   shareFile,
   captureView,
+  prefetchImage,
   clearCaches,
   openSettings: () => Linking.openSettings(),
   createReturnUrl: (path) => Linking.createURL(path),
