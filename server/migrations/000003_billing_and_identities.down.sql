@@ -1,0 +1,1 @@
+DROP TABLE account_erasures, social_identities, subscriptions, billing_customers;
