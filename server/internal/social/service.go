@@ -2,6 +2,7 @@
 package social
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"crypto/subtle"
@@ -21,7 +22,10 @@ import (
 	"thumbstamp/server/internal/user"
 )
 
-const attemptLifetime = 15 * time.Minute
+const (
+	attemptLifetime  = 15 * time.Minute
+	defaultReturnURL = applink.Scheme + "://auth-return"
+)
 
 var errUnknownState = apperror.New(apperror.InvalidCode, "state is unknown, expired or already used")
 
@@ -128,20 +132,18 @@ func (s *Service) StartSignIn(ctx context.Context, providerID, returnURL, client
 // BuildReturnURL returns the link that hands the provider's answer to the app. A cancellation is always
 // "access_denied", and any other failure is "server_error".
 func (s *Service) BuildReturnURL(ctx context.Context, state, code, providerError string) (string, error) {
+	started, attemptError := s.decodeAttempt(s.Redis.Get(ctx, s.buildAttemptKey(state)))
 	parameters := url.Values{"state": {state}}
 	switch {
 	case providerError == "access_denied" || providerError == "user_cancelled_authorize":
 		parameters.Set("error", "access_denied")
-	case providerError != "" || code == "":
+	case providerError != "" || code == "" || attemptError != nil:
 		parameters.Set("error", "server_error")
 	default:
 		parameters.Set("code", code)
 	}
-	started, err := s.decodeAttempt(s.Redis.Get(ctx, s.buildAttemptKey(state)))
-	if err != nil {
-		return "", err
-	}
-	return s.ReturnURLs.BuildURL(started.ReturnURL, parameters)
+	// A browser shows this response, so a user whose attempt has expired must still return to the app.
+	return s.ReturnURLs.BuildURL(cmp.Or(started.ReturnURL, defaultReturnURL), parameters)
 }
 
 // CompleteSignIn consumes the attempt, verifies the provider's code and returns the account that it identifies.
