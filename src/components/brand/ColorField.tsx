@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, FieldError, FieldLabel, Icon, TextField, Touchable } from '@/components/ui';
+import { playHaptic } from '@/lib/haptics';
+import { addColor, type ProfileFormValues } from '@/lib/profileForm';
+import { colors, radii, sizes, spacing } from '@/theme';
+import { brandSwatches } from '@/theme/brand';
+
+import { ColorSlots } from './ColorSlots';
+
+/** The `colors` and `hexDraft` fields of the enclosing FormProvider. */
+export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
+  const { control, setError, clearErrors } = useFormContext<ProfileFormValues>();
+  const {
+    field: { value: chosenColors, onChange: setColors },
+  } = useController({ control, name: 'colors' });
+  const {
+    field: { ref: hexInputRef, value: hexDraft, onChange: setHexDraft },
+    fieldState: { error },
+  } = useController({ control, name: 'hexDraft' });
+
+  function changeColors(nextColors: string[]): void {
+    playHaptic('selection');
+    clearErrors('hexDraft');
+    setColors(nextColors);
+  }
+
+  function tryAddColor(text: string): boolean {
+    const addition = addColor(chosenColors, text, maxCount);
+    if (addition.error === undefined) changeColors(addition.colors);
+    else setError('hexDraft', { message: addition.error });
+    return addition.error === undefined;
+  }
+
+  function addHexDraft(): void {
+    if (tryAddColor(hexDraft)) setHexDraft('');
+  }
+
+  function removeColor(color: string): void {
+    changeColors(chosenColors.filter((chosenColor) => chosenColor !== color));
+  }
+
+  return (
+    <View style={styles.field}>
+      <FieldLabel label="Colors" detail={`${chosenColors.length}/${maxCount}`} />
+      <ColorSlots colors={chosenColors} slotCount={maxCount} onRemove={removeColor} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.swatchScroller}
+        contentContainerStyle={styles.swatches}
+      >
+        {Object.entries(brandSwatches).map(([name, color]) => {
+          const isChosen = chosenColors.includes(color);
+          return (
+            <Touchable
+              key={color}
+              role="checkbox"
+              aria-label={name}
+              aria-checked={isChosen}
+              onPress={() => (isChosen ? removeColor(color) : tryAddColor(color))}
+              style={styles.swatchTarget}
+            >
+              <View style={[styles.swatch, { backgroundColor: color }]}>
+                {isChosen && (
+                  <View style={styles.checkmark}>
+                    <Icon name="checkmark" size={14} />
+                  </View>
+                )}
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <View style={styles.hexRow}>
+        <TextField
+          ref={hexInputRef}
+          label="Hex color"
+          hideLabel
+          placeholder="Hex code, like FF8800"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          value={hexDraft}
+          onChangeText={(text) => {
+            clearErrors('hexDraft');
+            setHexDraft(text);
+          }}
+          onSubmitEditing={() => hexDraft !== '' && addHexDraft()}
+          containerStyle={styles.hexInput}
+        />
+        <Button
+          variant="secondary"
+          label="Add"
+          aria-label="Add color"
+          onPress={addHexDraft}
+          style={styles.addButton}
+        />
+      </View>
+      {error?.message ? <FieldError message={error.message} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  swatchScroller: { marginHorizontal: -spacing.screen },
+  swatches: { paddingHorizontal: spacing.screen - spacing.xs },
+  swatchTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xs },
+  swatch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+  },
+  checkmark: {
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  hexRow: { flexDirection: 'row', gap: spacing.sm },
+  hexInput: { flex: 1 },
+  addButton: { paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { colors as themeColors, radii, sizes, spacing } from '@/theme';
+import { brandSwatches } from '@/theme/brand';
+
+import { selectNeutralColor } from './previewColors';
+
+interface ColorSlotsProps {
+  colors: string[];
+  slotCount: number;
+  onRemove: (color: string) => void;
+}
+
+/** The chosen colors in order, followed by the free slots. Pressing a color removes it. */
+export function ColorSlots({ colors, slotCount, onRemove }: ColorSlotsProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {colors.map((color) => {
+        const neutralColor = selectNeutralColor(color);
+        return (
+          <View key={color} style={styles.cell}>
+            <Touchable
+              aria-label={`Remove ${color}`}
+              onPress={() => onRemove(color)}
+              style={[styles.slot, { backgroundColor: color }]}
+            >
+              <Icon
+                name="close"
+                size={16}
+                color={neutralColor === brandSwatches.White ? 'textInverse' : 'text'}
+              />
+              <Text
+                variant="captionStrong"
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={[styles.code, { color: neutralColor }]}
+              >
+                {color.slice(1)}
+              </Text>
+            </Touchable>
+          </View>
+        );
+      })}
+      {Array.from({ length: slotCount - colors.length }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <View style={[styles.slot, styles.freeSlot]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs + 2 },
+  cell: { flex: 1 },
+  slot: {
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.frame,
+    borderWidth: 1,
+    borderColor: themeColors.controlBorder,
+  },
+  freeSlot: { borderStyle: 'dashed', backgroundColor: themeColors.track },
+  code: { fontSize: 11 },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ThumbnailFrame } from '@/components/thumbnail';
+import { Chip, FieldError, Icon, Text } from '@/components/ui';
+import type { PickedImage } from '@/device';
+import { useImagePicker } from '@/hooks/useImagePicker';
+import { spacing } from '@/theme';
+
+import { ElementImage } from './ElementImage';
+import { TransparencyGrid } from './TransparencyGrid';
+
+// An uncompressible RGBA PNG of this size is still under the upload limit.
+const MAX_DIMENSION = 1080;
+
+interface ElementImageFieldProps {
+  image: PickedImage | null;
+  /** The accepted formats and size. */
+  fileRule: string;
+  error?: string;
+  disabled: boolean;
+  onChange: (image: PickedImage) => void;
+}
+
+export function ElementImageField({
+  image,
+  fileRule,
+  error,
+  disabled,
+  onChange,
+}: ElementImageFieldProps): ReactElement {
+  const { pickImage, isPicking, permissionSheet } = useImagePicker(MAX_DIMENSION);
+
+  async function chooseImage(): Promise<void> {
+    if (disabled || isPicking) return;
+    const pickedImage = await pickImage();
+    if (pickedImage) onChange(pickedImage);
+  }
+
+  return (
+    <View style={styles.field}>
+      <ThumbnailFrame onPress={chooseImage} pressLabel={image ? 'Change image' : 'Choose an image'}>
+        {image ? (
+          <>
+            <ElementImage source={{ uri: image.uri }} />
+            <Chip icon="swap-horizontal" label="Change" style={styles.changeChip} />
+          </>
+        ) : (
+          <View style={styles.prompt}>
+            <TransparencyGrid />
+            <Icon name="add-circle" size={40} color="accent" />
+            <Text variant="subheading" align="center">
+              Choose an image
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {fileRule}. Transparency is kept.
+            </Text>
+          </View>
+        )}
+      </ThumbnailFrame>
+      {error ? <FieldError message={error} /> : null}
+      {permissionSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  prompt: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
+  changeChip: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});
