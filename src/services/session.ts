@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { meQuery } from '@/api/account';
-import { revokeSession } from '@/api/auth';
+import { requestAccountDeletion, revokeSession } from '@/api/auth';
 import { queryClient } from '@/api/queryClient';
 import { clearQueryCache, startQueryPersistence } from '@/api/queryPersistence';
 import { endSession, setSessionToken } from '@/api/session';
@@ -28,6 +28,12 @@ export async function startSession(device: Device, { token, user }: Session): Pr
 /** Ends the session on this device at once, and on the server if it is reachable. */
 export async function signOut(): Promise<void> {
   revokeSession().catch(() => undefined);
+  await endSession();
+}
+
+/** Erases the account on the server, then ends the session on this device. */
+export async function deleteAccount(): Promise<void> {
+  await requestAccountDeletion();
   await endSession();
 }
 

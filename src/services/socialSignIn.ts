@@ -7,9 +7,6 @@ import { startSession } from './session';
 
 export const AUTH_RETURN_PATH = 'auth-return';
 
-/** The OAuth error for a declined request, and Apple's own name for it. */
-const CANCELLATION_ERRORS = new Set(['access_denied', 'user_cancelled_authorize']);
-
 /** Runs the OIDC code flow with PKCE and starts the session. Does nothing if the user cancels. */
 export async function signInWithProvider(device: Device, providerId: string): Promise<void> {
   const returnUrl = device.createReturnUrl(AUTH_RETURN_PATH);
@@ -22,7 +19,7 @@ export async function signInWithProvider(device: Device, providerId: string): Pr
   if (redirectUrl === null) return;
 
   const result = request.parseReturnUrl(redirectUrl);
-  if (result.type === 'error' && CANCELLATION_ERRORS.has(result.error?.code ?? '')) return;
+  if (result.type === 'error' && result.params.error === 'access_denied') return;
   if (result.type !== 'success' || !result.params.code || !request.codeVerifier) {
     throw new Error(`authorization with provider ${providerId} failed`, { cause: result });
   }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { EmailForm } from '@/components/auth/EmailForm';
+import { SocialButtons } from '@/components/auth/SocialButtons';
+import { WelcomeCollage } from '@/components/auth/WelcomeCollage';
+import { WelcomeHeading } from '@/components/auth/WelcomeHeading';
+import { Screen } from '@/components/ui';
+
+export default function WelcomeScreen(): ReactElement {
+  return (
+    <Screen header="none" offlineMessage="You're offline. Reconnect to sign in.">
+      <WelcomeCollage />
+      <WelcomeHeading />
+      <EmailForm />
+      <SocialButtons />
+    </Screen>
+  );
+}

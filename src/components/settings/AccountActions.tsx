@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeError } from '@/api/errors';
+import { useIsOnline } from '@/api/network';
+import { Card, ConfirmDialog, Divider, ListRow, SectionHeader, showToast } from '@/components/ui';
+import { deleteAccount, signOut } from '@/services/session';
+import { spacing } from '@/theme';
+
+export function AccountActions(): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader title="Account" />
+      <Card style={styles.card}>
+        <SignOutRow />
+        <Divider />
+        <DeleteAccountRow />
+      </Card>
+    </View>
+  );
+}
+
+function SignOutRow(): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <ListRow icon="log-out-outline" title="Sign out" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        visible={isConfirming}
+        title="Sign out?"
+        message="Your thumbnails stay in your account. Drafts and offline copies are removed from this phone."
+        confirmLabel="Sign out"
+        onConfirm={signOut}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+function DeleteAccountRow(): ReactElement {
+  const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => showToast('Your account has been deleted', 'success'),
+  });
+
+  function openDialog(): void {
+    deletion.reset();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="trash-outline"
+        title="Delete account"
+        subtitle={isOnline ? 'Erases all your data' : 'Needs a connection'}
+        destructive
+        disabled={!isOnline}
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        title="Delete your account?"
+        message="This erases all your thumbnails, grades, style profiles and elements, and cancels any subscription at once. It can't be undone."
+        confirmLabel="Delete everything"
+        cancelLabel="Keep my account"
+        destructive
+        loading={deletion.isPending}
+        error={
+          deletion.isError
+            ? `We couldn't confirm the deletion. ${describeError(deletion.error).message}`
+            : undefined
+        }
+        onConfirm={deletion.mutate}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  card: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUsage } from '@/api/account';
+import { useBilling, useOpenBillingPortal } from '@/api/billing';
+import { useConfig } from '@/api/config';
+import { describeError } from '@/api/errors';
+import { useIsOnline } from '@/api/network';
+import type { Usage } from '@/api/types';
+import { Card, Divider, ListRow, QueryFallback, SectionHeader, showToast, Skeleton, SkeletonGroup, Text } from '@/components/ui';
+import { radii, spacing } from '@/theme';
+
+import { describeRenewal } from './describeRenewal';
+
+const CARD_HEIGHT = 204;
+const ALLOWANCES = ['generations', 'gradings', 'comparisons'] as const;
+
+export function PlanSection(): ReactElement {
+  const query = useUsage();
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader title="Your plan" />
+      {query.data ? (
+        <PlanCard usage={query.data} />
+      ) : (
+        <QueryFallback
+          query={query}
+          skeleton={
+            <SkeletonGroup label="Loading your plan">
+              <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+            </SkeletonGroup>
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+function PlanCard({ usage }: { usage: Usage }): ReactElement {
+  const billing = useBilling();
+  const subscription = billing.data?.subscription;
+  const planName = useConfig().data?.plans.find((plan) => plan.id === usage.plan)?.name;
+  const isStarter = usage.plan === 'starter';
+  // Without the billing state, a paid plan may still have a subscription to manage.
+  const hasPortal = billing.data ? subscription !== undefined : !isStarter && !billing.isLoading;
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.summary}>
+        <Text variant="heading">{planName}</Text>
+        <Text variant="bodySmall" color={subscription?.status === 'past_due' ? 'accent' : 'textSecondary'}>
+          {describeRenewal(usage, subscription)}
+        </Text>
+      </View>
+      <View style={styles.allowances}>
+        {ALLOWANCES.map((name) => (
+          <View key={name} accessible style={styles.allowance}>
+            <Text variant="scoreSmall">{usage[name].limit}</Text>
+            <Text variant="caption" color="textSecondary">
+              {name}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Divider />
+      <ListRow
+        icon="sparkles-outline"
+        title={isStarter ? 'Upgrade' : 'See all plans'}
+        subtitle={isStarter ? 'More thumbnails, no watermark' : undefined}
+        onPress={() => router.navigate('/paywall')}
+      />
+      {hasPortal && (
+        <>
+          <Divider />
+          <ManageSubscriptionRow />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function ManageSubscriptionRow(): ReactElement {
+  const isOnline = useIsOnline();
+  const portal = useOpenBillingPortal();
+
+  function openPortal(): void {
+    portal.mutate(undefined, {
+      onError: (error) => showToast(`Couldn't open billing. ${describeError(error).message}`, 'error'),
+    });
+  }
+
+  return (
+    <ListRow
+      icon="card-outline"
+      title="Manage subscription"
+      subtitle={isOnline ? 'Payment method, invoices or cancel' : 'Needs a connection'}
+      disabled={!isOnline || portal.isPending}
+      onPress={openPortal}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  card: { paddingBottom: spacing.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  allowances: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
+  allowance: { flexGrow: 1 },
+});

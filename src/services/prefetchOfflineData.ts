@@ -1,0 +1,36 @@
+import { meQuery, usageQuery } from '@/api/account';
+import { analyticsQuery } from '@/api/analytics';
+import { configQuery } from '@/api/config';
+import { getImageSource } from '@/api/images';
+import { queryClient } from '@/api/queryClient';
+import { createThumbnailQuery } from '@/api/thumbnails';
+import type { Thumbnail } from '@/api/types';
+import type { Device } from '@/device';
+
+/**
+ * Caches what the offline screens need before the user visits them. Thumbnails are fetched one at
+ * a time, to leave the connection to the current screen, until `signal` aborts or a request fails.
+ */
+export async function prefetchOfflineData(
+  device: Device,
+  thumbnails: Thumbnail[],
+  signal: AbortSignal,
+): Promise<void> {
+  await Promise.all([
+    queryClient.prefetchQuery(configQuery),
+    queryClient.prefetchQuery(meQuery),
+    queryClient.prefetchQuery(usageQuery),
+    queryClient.prefetchQuery(analyticsQuery),
+  ]);
+
+  for (const thumbnail of thumbnails) {
+    if (signal.aborted) return;
+    const query = createThumbnailQuery(thumbnail.id);
+    const cached = queryClient.getQueryData<Thumbnail>(query.queryKey);
+    const isCurrent = cached !== undefined && cached.latestGrade?.id === thumbnail.latestGrade?.id;
+    await Promise.all([
+      device.prefetchImage(getImageSource(thumbnail.previewKey)),
+      isCurrent || queryClient.fetchQuery(query),
+    ]);
+  }
+}
