@@ -30,7 +30,7 @@ export async function prefetchOfflineData(
     const isCurrent = cached !== undefined && cached.latestGrade?.id === thumbnail.latestGrade?.id;
     await Promise.all([
       device.prefetchImage(getImageSource(thumbnail.previewKey)),
-      isCurrent || queryClient.fetchQuery(query),
+      isCurrent || queryClient.fetchQuery({ ...query, staleTime: 0 }),
     ]);
   }
 }

@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { usageQuery } from '@/api/account';
+import { queryClient } from '@/api/queryClient';
+import { endSession, getSessionToken } from '@/api/session';
+import { buildUser, createFakeDevice, failWithNetworkError, stubApi } from '@/test';
+
+import { restoreSession, signOut, startSession } from './session';
+
+const SESSION = { token: 'next-token', user: buildUser() };
+
+beforeAll(() => jest.useFakeTimers());
+
+describe('restoreSession', () => {
+  beforeEach(() => endSession());
+
+  it('resumes the stored session without the server', async () => {
+    stubApi({ 'GET /me': failWithNetworkError });
+
+    await restoreSession(createFakeDevice({ readToken: async () => 'stored-token' }));
+
+    expect(getSessionToken()).toBe('stored-token');
+  });
+
+  it('stays signed out without a stored token', async () => {
+    await restoreSession(createFakeDevice());
+
+    expect(getSessionToken()).toBeNull();
+  });
+});
+
+describe('startSession', () => {
+  it('stores the token on the device', async () => {
+    const device = createFakeDevice();
+
+    await startSession(device, SESSION);
+
+    expect(await device.readToken()).toBe('next-token');
+  });
+
+  it('removes data that an interrupted sign-out left behind', async () => {
+    await queryClient.prefetchQuery(usageQuery);
+    await AsyncStorage.setItem('draft', 'Unreleased video');
+
+    await startSession(createFakeDevice(), SESSION);
+
+    expect(queryClient.getQueryData(usageQuery.queryKey)).toBeUndefined();
+    expect(await AsyncStorage.getItem('draft')).toBeNull();
+  });
+});
+
+it('signs out when the server is unreachable', async () => {
+  stubApi({ 'DELETE /auth/session': failWithNetworkError });
+
+  await signOut();
+
+  expect(getSessionToken()).toBeNull();
+});
