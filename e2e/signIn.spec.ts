@@ -1,5 +1,12 @@
 import { API_ORIGIN, createEmail, expect, restartApp, signUp, test } from './support';
-import { expectHome, expectWelcome, getCodeField, openProviderPage, requestCode, submitEmail } from './support/signIn';
+import {
+  expectHome,
+  expectWelcome,
+  getCodeField,
+  openProviderPage,
+  requestCode,
+  submitEmail,
+} from './support/signIn';
 
 test('signs in with an emailed code', async ({ page }) => {
   await page.goto('/');

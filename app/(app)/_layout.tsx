@@ -11,8 +11,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout(): ReactElement {
   return (
-    <><OfflinePrefetcher /><Stack
-      screenOptions={({ route }) => (MODAL_ROUTES.has(route.name) ? MODAL_OPTIONS : STACK_OPTIONS)}
-    /></>
+    <>
+      <OfflinePrefetcher />
+      <Stack
+        screenOptions={({ route }) =>
+          MODAL_ROUTES.has(route.name) ? MODAL_OPTIONS : STACK_OPTIONS
+        }
+      />
+    </>
   );
 }

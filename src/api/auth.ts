@@ -5,6 +5,7 @@ export interface SocialCredential {
   state: string;
   code: string;
   codeVerifier: string;
+  nonce: string;
 }
 
 export async function sendSignInCode(email: string): Promise<void> {

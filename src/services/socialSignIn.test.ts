@@ -40,7 +40,9 @@ it('sends the challenge to the provider and its verifier to the server', async (
 
   await signInWithProvider(device, 'google');
 
-  const { codeVerifier } = api.getRequests('POST /auth/social')[0]?.body as { codeVerifier: string };
+  const { codeVerifier } = api.getRequests('POST /auth/social')[0]?.body as {
+    codeVerifier: string;
+  };
   const { searchParams } = new URL(device.openAuthSession.mock.lastCall![0]);
   expect(Object.fromEntries(searchParams)).toMatchObject({
     code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),

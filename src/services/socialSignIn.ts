@@ -28,6 +28,7 @@ export async function signInWithProvider(device: Device, providerId: string): Pr
     state: request.state,
     code: result.params.code,
     codeVerifier: request.codeVerifier,
+    nonce: config.extraParams.nonce ?? '',
   });
   await startSession(device, session);
 }

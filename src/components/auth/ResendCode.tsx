@@ -41,7 +41,9 @@ export function ResendCode({ email, onSent }: ResendCodeProps): ReactElement {
         <Button
           variant="link"
           icon="refresh"
-          label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'}
+          label={
+            remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'
+          }
           loading={request.isPending}
           disabled={remainingSeconds > 0 || !isOnline}
           onPress={request.mutate}

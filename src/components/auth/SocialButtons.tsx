@@ -53,7 +53,13 @@ export function SocialButtons(): ReactElement | null {
   );
 }
 
-function SocialError({ error, provider }: { error: Error; provider: SocialProvider }): ReactElement {
+function SocialError({
+  error,
+  provider,
+}: {
+  error: Error;
+  provider: SocialProvider;
+}): ReactElement {
   const { code, title, message } = describeError(error);
   // For a provider's credential, `invalid_code` does not refer to an emailed code.
   const isProviderFailure = code === 'invalid_code' || code === 'unknown';

@@ -2,11 +2,15 @@ import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import type { StyleId } from '@/api/types';
 import { GradeBadge } from '@/components/score';
 import { ThumbnailFrame } from '@/components/thumbnail';
 import { FadeIn } from '@/components/ui';
-import { STYLE_TILES } from '@/lib/styleTiles';
+
+const IMAGES = {
+  gaming: require('../../../assets/styles/gaming.jpg'),
+  food: require('../../../assets/styles/food.jpg'),
+  cinematic: require('../../../assets/styles/cinematic.jpg'),
+};
 
 const DESIGN_WIDTH = 390;
 const DESIGN_HEIGHT = 320;
@@ -44,7 +48,7 @@ export function WelcomeCollage(): ReactElement {
 
 interface SampleProps {
   index: number;
-  styleId: StyleId;
+  styleId: keyof typeof IMAGES;
   rotation: number;
   style: ViewStyle;
   badge?: ReactNode;
@@ -54,7 +58,7 @@ function Sample({ index, styleId, rotation, style, badge }: SampleProps): ReactE
   return (
     <FadeIn index={index} style={style}>
       <ThumbnailFrame rotation={rotation} tape={Boolean(badge)} badge={badge}>
-        <Image source={STYLE_TILES[styleId]} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={IMAGES[styleId]} alt="" style={StyleSheet.absoluteFill} />
       </ThumbnailFrame>
     </FadeIn>
   );

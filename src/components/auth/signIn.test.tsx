@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { endSession } from '@/api/session';
-import { buildConfig, buildUser, errorResponse, failWithNetworkError, renderApp, setOnline, stubApi } from '@/test';
+import {
+  buildConfig,
+  buildUser,
+  errorResponse,
+  failWithNetworkError,
+  renderApp,
+  setOnline,
+  stubApi,
+} from '@/test';
 
 import { RESEND_DELAY_MS } from './ResendCode';
 

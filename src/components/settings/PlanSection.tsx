@@ -8,7 +8,17 @@ import { useConfig } from '@/api/config';
 import { describeError } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Usage } from '@/api/types';
-import { Card, Divider, ListRow, QueryFallback, SectionHeader, showToast, Skeleton, SkeletonGroup, Text } from '@/components/ui';
+import {
+  Card,
+  Divider,
+  ListRow,
+  QueryFallback,
+  SectionHeader,
+  showToast,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
 import { describeRenewal } from './describeRenewal';
@@ -50,7 +60,10 @@ function PlanCard({ usage }: { usage: Usage }): ReactElement {
     <Card style={styles.card}>
       <View accessible style={styles.summary}>
         <Text variant="heading">{planName}</Text>
-        <Text variant="bodySmall" color={subscription?.status === 'past_due' ? 'accent' : 'textSecondary'}>
+        <Text
+          variant="bodySmall"
+          color={subscription?.status === 'past_due' ? 'accent' : 'textSecondary'}
+        >
           {describeRenewal(usage, subscription)}
         </Text>
       </View>
@@ -87,7 +100,8 @@ function ManageSubscriptionRow(): ReactElement {
 
   function openPortal(): void {
     portal.mutate(undefined, {
-      onError: (error) => showToast(`Couldn't open billing. ${describeError(error).message}`, 'error'),
+      onError: (error) =>
+        showToast(`Couldn't open billing. ${describeError(error).message}`, 'error'),
     });
   }
 

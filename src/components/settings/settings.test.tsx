@@ -4,7 +4,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 import type { Subscription } from '@/api/types';
-import { buildUsage, errorResponse, renderApp, setOnline, stubApi, type StubbedRoutes } from '@/test';
+import {
+  buildUsage,
+  errorResponse,
+  renderApp,
+  setOnline,
+  stubApi,
+  type StubbedRoutes,
+} from '@/test';
 
 function buildSubscriberRoutes(overrides?: Partial<Subscription>): StubbedRoutes {
   const subscription: Subscription = {
