@@ -3,6 +3,7 @@
 package quota
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"time"
@@ -41,11 +42,17 @@ type usage struct {
 	UsedCount   int
 }
 
-// GetUsage returns the usage of the period that contains now.
-func GetUsage(db *gorm.DB, account user.User, now time.Time) (Usage, error) {
-	result := Usage{Period: account.GetPeriod(now), UsedCounts: map[plan.Action]int{}}
+// Service reads usage.
+type Service struct {
+	DB  *gorm.DB
+	Now func() time.Time
+}
+
+// GetUsage returns the usage of the current period.
+func (s *Service) GetUsage(ctx context.Context, account user.User) (Usage, error) {
+	result := Usage{Period: account.GetPeriod(s.Now()), UsedCounts: map[plan.Action]int{}}
 	var rows []usage
-	if err := db.Find(&rows, "user_id = ? AND period_start = ?", account.ID, result.Period.Start).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Find(&rows, "user_id = ? AND period_start = ?", account.ID, result.Period.Start).Error; err != nil {
 		return Usage{}, fmt.Errorf("read usage: %w", err)
 	}
 	for _, row := range rows {
