@@ -40,7 +40,10 @@ func (d *controls) newRouter(apiHandler http.Handler) http.Handler {
 	router.PUT("/dev/ai", d.setAI)
 	router.PUT("/dev/plan", d.setPlan)
 	router.POST("/dev/session", d.createSession)
-	router.NoRoute(gin.WrapH(apiHandler))
+	router.NoRoute(func(c *gin.Context) {
+		c.Status(http.StatusOK) // Gin presets 404 here.
+		apiHandler.ServeHTTP(c.Writer, c.Request)
+	})
 	return router
 }
 

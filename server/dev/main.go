@@ -65,14 +65,18 @@ func run(ctx context.Context, logger *slog.Logger) error {
 		return err
 	}
 
+	parsed.Core.PublicURL = fmt.Sprintf("http://127.0.0.1:%d", parsed.Core.Port)
+	hosted := fake.NewHostedProviders(parsed.Core.PublicURL, time.Now)
+
 	controls.app, err = app.New(ctx, app.Dependencies{
-		Config: parsed.Core, AI: aiClient, Mail: loggingMailSender{controls.mail, logger}, Images: images,
-		Now: time.Now, Logger: logger,
+		Config: parsed.Core, Billing: hosted.Checkout.Config(), Social: hosted.SocialConfig(),
+		ReturnURLPatterns: []string{"exp://*", "http://*"}, // Expo Go and the browser preview.
+		AI:                aiClient, Mail: loggingMailSender{controls.mail, logger}, Images: images, Now: time.Now, Logger: logger,
 	})
 	if err != nil {
 		return err
 	}
-	controls.app.Handler = controls.newRouter(controls.app.Handler)
+	controls.app.Handler = controls.newRouter(hosted.WrapAPI(controls.app.Handler))
 	return errors.Join(controls.app.Serve(ctx, listener), controls.app.Close())
 }
 

@@ -18,19 +18,23 @@ import (
 
 	"thumbstamp/server/internal/ai"
 	"thumbstamp/server/internal/app"
+	"thumbstamp/server/internal/billing"
 	"thumbstamp/server/internal/config"
 	"thumbstamp/server/internal/imagestore"
 	"thumbstamp/server/internal/mail"
+	"thumbstamp/server/internal/social"
 )
 
 // defaultMemoryLimit makes the garbage collector keep the process under 1 GiB while it decodes the largest uploads.
 const defaultMemoryLimit = 850 << 20
 
 type settings struct {
-	Core   config.Config
-	AI     ai.Config
-	Mail   mail.Config
-	Images imagestore.Config
+	Core    config.Config
+	AI      ai.Config
+	Mail    mail.Config
+	Images  imagestore.Config
+	Billing billing.Config
+	Social  social.Config
 }
 
 func main() {
@@ -62,7 +66,8 @@ func run(ctx context.Context, logger *slog.Logger) error {
 	}
 
 	application, err := app.New(ctx, app.Dependencies{
-		Config: parsed.Core, AI: aiClient, Mail: mailSender, Images: images, Now: time.Now, Logger: logger,
+		Config: parsed.Core, Billing: parsed.Billing, Social: parsed.Social,
+		AI: aiClient, Mail: mailSender, Images: images, Now: time.Now, Logger: logger,
 	})
 	if err != nil {
 		return err

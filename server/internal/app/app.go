@@ -14,24 +14,30 @@ import (
 
 	"thumbstamp/server/internal/ai"
 	"thumbstamp/server/internal/apperror"
+	"thumbstamp/server/internal/billing"
 	"thumbstamp/server/internal/config"
 	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/httpapi"
 	"thumbstamp/server/internal/imagestore"
 	"thumbstamp/server/internal/job"
 	"thumbstamp/server/internal/mail"
+	"thumbstamp/server/internal/social"
 )
 
 const readinessTimeout = 2 * time.Second
 
 // Dependencies are the settings and the outside providers.
 type Dependencies struct {
-	Config config.Config
-	AI     ai.Client
-	Mail   mail.Sender
-	Images imagestore.Store
-	Now    func() time.Time
-	Logger *slog.Logger
+	Config  config.Config
+	Billing billing.Config
+	Social  social.Config
+	// ReturnURLPatterns allows links into the app besides those of its own scheme.
+	ReturnURLPatterns []string
+	AI                ai.Client
+	Mail              mail.Sender
+	Images            imagestore.Store
+	Now               func() time.Time
+	Logger            *slog.Logger
 }
 
 // App is a connected server that is not yet serving.

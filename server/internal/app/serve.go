@@ -24,7 +24,8 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	settings, logger := a.dependencies.Config, a.dependencies.Logger
 	if settings.RunsWorker() {
 		runningWorker, err := worker.Start(worker.Dependencies{
-			Redis: a.redis, Jobs: a.Jobs, Tasks: a.ListScheduledTasks(), Concurrency: settings.WorkerConcurrency, Logger: logger,
+			Redis: a.redis, Jobs: a.Jobs, Account: a.Account, Tasks: a.ListScheduledTasks(),
+			Concurrency: settings.WorkerConcurrency, Logger: logger,
 		})
 		if err != nil {
 			return err

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"thumbstamp/server/internal/mail"
@@ -38,13 +37,5 @@ func (s *Service) PurgeExpired(ctx context.Context) error {
 	return errors.Join(
 		db.Delete(&SignInCode{}, "expires_at <= ?", s.Now()).Error,
 		db.Delete(&session{}, "expires_at <= ?", s.Now()).Error,
-	)
-}
-
-// EraseSignInState removes the code and the rate limit keys of a deleted account.
-func (s *Service) EraseSignInState(ctx context.Context, userID uuid.UUID, email string) error {
-	return errors.Join(
-		s.DB.WithContext(ctx).Delete(&SignInCode{}, "email = ?", email).Error,
-		s.Limiter.DeleteUserKeys(ctx, userID.String(), email),
 	)
 }

@@ -23,7 +23,6 @@ const (
 	MaxProfileColors         = 5
 	MaxProfileFonts          = 2
 	MaxElements              = 50
-	MaxElementBytes          = 5 << 20
 	MaxElementsPerGeneration = 5
 )
 

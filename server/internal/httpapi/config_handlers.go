@@ -7,6 +7,8 @@ import (
 	"thumbstamp/server/internal/brand"
 	"thumbstamp/server/internal/catalog"
 	"thumbstamp/server/internal/plan"
+	"thumbstamp/server/internal/render"
+	"thumbstamp/server/internal/social"
 	"thumbstamp/server/internal/thumbnail"
 )
 
@@ -20,21 +22,23 @@ func (h *handler) GetConfig(context.Context, api.GetConfigRequestObject) (api.Ge
 		Compositions: convertAll(catalog.Compositions, func(composition catalog.Composition) api.Composition {
 			return api.Composition{ID: composition.ID, Name: composition.Name}
 		}),
-		SocialProviders: []api.SocialProvider{},
+		SocialProviders: convertAll(h.Social.Config.Providers, func(provider social.ProviderConfig) api.SocialProvider {
+			return api.SocialProvider{ID: provider.ID, Name: provider.Name}
+		}),
 		Limits: api.Limits{
 			TitleLength:            thumbnail.MaxTitleLength,
 			UnshortenedTitleLength: thumbnail.MaxUnshortenedTitleLength,
 			PromptLength:           thumbnail.MaxPromptLength,
 			HeadlineLength:         thumbnail.MaxHeadlineLength,
 			HeadlineEdits:          thumbnail.MaxHeadlineEdits,
-			UploadBytes:            thumbnail.MaxUploadBytes,
+			UploadBytes:            render.MaxUploadBytes,
 			BrandNoteLength:        300,
 			NameLength:             brand.MaxNameLength,
 			Profiles:               brand.MaxProfiles,
 			ProfileColors:          brand.MaxProfileColors,
 			ProfileFonts:           brand.MaxProfileFonts,
 			Elements:               brand.MaxElements,
-			ElementBytes:           brand.MaxElementBytes,
+			ElementBytes:           render.MaxElementBytes,
 			ElementsPerGeneration:  brand.MaxElementsPerGeneration,
 		},
 	}, nil

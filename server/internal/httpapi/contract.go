@@ -15,8 +15,7 @@ import (
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/auth"
-	"thumbstamp/server/internal/brand"
-	"thumbstamp/server/internal/thumbnail"
+	"thumbstamp/server/internal/render"
 	"thumbstamp/server/internal/user"
 )
 
@@ -29,8 +28,8 @@ const (
 
 // contentLimits holds, by method and path, the operations whose content may exceed defaultBodyLimit.
 var contentLimits = map[string]int64{
-	"POST /images":          thumbnail.MaxUploadBytes,
-	"POST /elements":        brand.MaxElementBytes,
+	"POST /images":          render.MaxUploadBytes,
+	"POST /elements":        render.MaxElementBytes,
 	"POST /billing/webhook": 1 << 20,
 }
 

@@ -11,12 +11,15 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"thumbstamp/server/api"
+	"thumbstamp/server/internal/account"
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/auth"
+	"thumbstamp/server/internal/billing"
 	"thumbstamp/server/internal/brand"
 	"thumbstamp/server/internal/job"
 	"thumbstamp/server/internal/media"
 	"thumbstamp/server/internal/quota"
+	"thumbstamp/server/internal/social"
 	"thumbstamp/server/internal/thumbnail"
 )
 
@@ -28,6 +31,9 @@ type Services struct {
 	Media      *media.Service
 	Thumbnails *thumbnail.Service
 	Brand      *brand.Service
+	Billing    *billing.Service
+	Social     *social.Service
+	Account    *account.Service
 }
 
 // Dependencies are what the router needs.

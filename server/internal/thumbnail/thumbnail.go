@@ -25,7 +25,6 @@ const (
 	MaxPromptLength           = 300
 	MaxHeadlineLength         = 100
 	MaxHeadlineEdits          = 20
-	MaxUploadBytes            = 10 << 20
 )
 
 // Source says where a thumbnail came from.

@@ -11,6 +11,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"github.com/robfig/cron/v3"
 
+	"thumbstamp/server/internal/account"
 	"thumbstamp/server/internal/job"
 )
 
@@ -28,6 +29,7 @@ type ScheduledTask struct {
 type Dependencies struct {
 	Redis       *redis.Client
 	Jobs        *job.Runner
+	Account     *account.Service
 	Tasks       []ScheduledTask
 	Concurrency int
 	Logger      *slog.Logger
@@ -67,7 +69,13 @@ func Start(dependencies Dependencies) (*Worker, error) {
 			return nil, fmt.Errorf("schedule task %s at %q: %w", task.Name, task.Schedule, err)
 		}
 	}
-	if err := worker.queueServer.Start(asynq.HandlerFunc(dependencies.Jobs.ProcessTask)); err != nil {
+
+	handlers := asynq.NewServeMux()
+	handlers.HandleFunc(job.TaskType, dependencies.Jobs.ProcessTask)
+	handlers.HandleFunc(account.TaskType, func(ctx context.Context, _ *asynq.Task) error {
+		return dependencies.Account.ErasePending(ctx)
+	})
+	if err := worker.queueServer.Start(handlers); err != nil {
 		return nil, fmt.Errorf("start queue server: %w", err)
 	}
 	worker.scheduler.Start()

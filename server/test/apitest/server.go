@@ -25,8 +25,8 @@ import (
 // waitTimeout is generous because the race detector slows rendering about tenfold.
 const waitTimeout = 60 * time.Second
 
-// Option changes the application's dependencies before it starts. serverURL is the address that it will listen on.
-type Option func(dependencies *app.Dependencies, serverURL string)
+// Option changes the application's dependencies before it starts.
+type Option func(dependencies *app.Dependencies)
 
 // Server is a running application and its fakes.
 type Server struct {
@@ -34,6 +34,7 @@ type Server struct {
 	URL    string
 	AI     *fake.AIClient
 	Mail   *fake.MailSender
+	Hosted *fake.HostedProviders
 	Images imagestore.Store
 	Redis  *redis.Client
 	Clock  *Clock
@@ -59,19 +60,23 @@ func Start(t testing.TB, options ...Option) *Server {
 	return server.StartPeer(options...)
 }
 
-// StartPeer runs another application on the same storage, clock and fakes, as a second process would.
+// StartPeer runs another application on the same storage, clock, AI and mail, as a second process would.
 func (s *Server) StartPeer(options ...Option) *Server {
 	s.t.Helper()
 	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(s.t, err)
 	peer := *s
 	peer.URL = "http://" + listener.Addr().String()
+	peer.Hosted = fake.NewHostedProviders(peer.URL, s.Clock.Now)
 	dependencies := s.dependencies
+	dependencies.Config.PublicURL = peer.URL
+	dependencies.Billing, dependencies.Social = peer.Hosted.Checkout.Config(), peer.Hosted.SocialConfig()
 	for _, option := range options {
-		option(&dependencies, peer.URL)
+		option(&dependencies)
 	}
 	peer.App, err = app.New(s.t.Context(), dependencies)
 	require.NoError(s.t, err)
+	peer.Handler = peer.Hosted.WrapAPI(peer.Handler)
 
 	ctx, cancel := context.WithCancel(context.Background())
 	serveErrors := make(chan error, 1)
@@ -111,12 +116,12 @@ func CreateStorage(t testing.TB) (config.Config, *redis.Client) {
 
 // WithTimeout sets the deadline of AI actions.
 func WithTimeout(timeout time.Duration) Option {
-	return func(dependencies *app.Dependencies, _ string) { dependencies.Config.GenerationTimeout = timeout }
+	return func(dependencies *app.Dependencies) { dependencies.Config.GenerationTimeout = timeout }
 }
 
 // WithRole runs only the API or only the worker.
 func WithRole(role config.Role) Option {
-	return func(dependencies *app.Dependencies, _ string) { dependencies.Config.Role = role }
+	return func(dependencies *app.Dependencies) { dependencies.Config.Role = role }
 }
 
 // ListFiles returns the store keys of every image file.
