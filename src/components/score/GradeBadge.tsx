@@ -22,6 +22,8 @@ interface GradeBadgeProps {
   size?: 'small' | 'medium' | 'large';
   /** Plays the large badge's entrance, with a haptic. */
   animated?: boolean;
+  /** Multiplies the large badge's dimensions. Unlike a transform, it keeps a capture sharp. */
+  scale?: number;
 }
 
 export function GradeBadge({
@@ -29,9 +31,12 @@ export function GradeBadge({
   score,
   size = 'small',
   animated = false,
+  scale = 1,
 }: GradeBadgeProps): ReactElement {
   const color = getScoreColor(score);
-  if (size === 'large') return <LargeBadge letter={letter} color={color} animated={animated} />;
+  if (size === 'large') {
+    return <LargeBadge letter={letter} color={color} animated={animated} scale={scale} />;
+  }
 
   const { diameter, fontSize } = COMPACT_SIZES[size];
   return (
@@ -52,9 +57,10 @@ interface LargeBadgeProps {
   letter: string;
   color: ColorName;
   animated: boolean;
+  scale: number;
 }
 
-function LargeBadge({ letter, color, animated }: LargeBadgeProps): ReactElement {
+function LargeBadge({ letter, color, animated, scale }: LargeBadgeProps): ReactElement {
   const progress = useEntranceProgress({ delay: ENTRANCE_DELAY_MS, animated });
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -78,11 +84,25 @@ function LargeBadge({ letter, color, animated }: LargeBadgeProps): ReactElement 
       accessible
       role="img"
       aria-label={`Grade ${describeLetter(letter)}`}
-      style={[styles.large, entranceStyle]}
+      style={[
+        styles.large,
+        { width: 92 * scale, height: 92 * scale, padding: 4 * scale },
+        entranceStyle,
+      ]}
     >
-      <View style={[styles.outerRing, { borderColor: colors[color] }]}>
-        <View style={[styles.innerRing, { borderColor: colors[color] }]}>
-          <Text variant="display" color={color} allowFontScaling={false} style={styles.largeLetter}>
+      <View
+        style={[
+          styles.outerRing,
+          { padding: 2 * scale, borderWidth: 3 * scale, borderColor: colors[color] },
+        ]}
+      >
+        <View style={[styles.innerRing, { borderWidth: 1.5 * scale, borderColor: colors[color] }]}>
+          <Text
+            variant="display"
+            color={color}
+            allowFontScaling={false}
+            style={{ fontSize: 34 * scale, lineHeight: 50 * scale }}
+          >
             {letter}
           </Text>
         </View>
@@ -102,20 +122,15 @@ const styles = StyleSheet.create({
   },
   compactLetter: { fontFamily: fontFamilies.bold },
   large: {
-    width: 92,
-    height: 92,
-    padding: 4,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  outerRing: { flex: 1, padding: 2, borderRadius: radii.pill, borderWidth: 3 },
+  outerRing: { flex: 1, borderRadius: radii.pill },
   innerRing: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    borderWidth: 1.5,
   },
-  largeLetter: { fontSize: 34 },
 });

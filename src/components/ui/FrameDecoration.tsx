@@ -8,11 +8,11 @@ const WIDTH = 84;
 const HEIGHT = 24;
 const OUTLINE = 'M2 0H83L81 4L84 8L81 12L84 16L81 20L83 24H1L3 20L0 16L3 12L0 8L3 4Z';
 
-/** The strip of tape centered on its parent's top edge. */
-export function FrameDecoration(): ReactElement {
+/** The strip of tape centered on its parent's top edge. `scale` multiplies its dimensions. */
+export function FrameDecoration({ scale = 1 }: { scale?: number }): ReactElement {
   return (
-    <View aria-hidden style={styles.strip}>
-      <Svg width={WIDTH} height={HEIGHT}>
+    <View aria-hidden style={[styles.strip, { top: (-HEIGHT / 2) * scale }]}>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path d={OUTLINE} fill={colors.frameDecoration} />
       </Svg>
     </View>
@@ -22,7 +22,6 @@ export function FrameDecoration(): ReactElement {
 const styles = StyleSheet.create({
   strip: {
     position: 'absolute',
-    top: -HEIGHT / 2,
     alignSelf: 'center',
     transform: [{ rotate: '-3deg' }],
     pointerEvents: 'none',
