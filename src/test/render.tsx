@@ -9,6 +9,9 @@ import { Providers } from '@/Providers';
 
 import { createFakeDevice } from './fakeDevice';
 
+// expo-router's testing library replaces Reanimated with a mock that lacks useReducedMotion.
+jest.dontMock('react-native-reanimated');
+
 interface RenderOptions {
   /** Methods that replace the fake Device's. */
   device?: Partial<Device>;

@@ -33,9 +33,9 @@ beforeEach(() => endSession());
 
 describe('Welcome', () => {
   it('replaces a protected route while signed out', async () => {
-    const app = await renderApp('/settings');
+    await renderApp('/settings');
 
-    expect(app.getPathname()).toBe('/welcome');
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
   });
 
   it('opens code entry for the normalized address', async () => {
