@@ -1,0 +1,136 @@
+package analytics
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"thumbstamp/server/internal/ai"
+	"thumbstamp/server/internal/grade"
+)
+
+const (
+	recentGradeCount   = 30
+	activityMonthCount = 6
+)
+
+// AdvancedMetrics is the part of a Report that needs the Pro features.
+type AdvancedMetrics struct {
+	// WinRate is the share, from 0 to 1, of graded thumbnails whose latest grade reaches grade.MinWinningScore.
+	WinRate              float64
+	GradedThumbnailCount int
+	Platforms            []GroupAverage
+	Styles               []GroupAverage
+	MonthlyActivity      []MonthlyActivity
+	WeakestCriteria      []CriterionAverage
+}
+
+// GroupAverage is the mean overall score of one platform's or one style's grades.
+type GroupAverage struct {
+	ID         string
+	Average    int
+	GradeCount int
+}
+
+// MonthlyActivity counts what was created in the calendar month that begins at Start.
+type MonthlyActivity struct {
+	Start          time.Time
+	ThumbnailCount int
+	GradeCount     int
+}
+
+// CriterionAverage is a criterion's mean score over the recent grades.
+type CriterionAverage struct {
+	Criterion ai.Criterion
+	Average   int
+}
+
+// queryAdvancedMetrics takes its month boundaries from the location of now.
+func queryAdvancedMetrics(tx *gorm.DB, userID uuid.UUID, now time.Time) (*AdvancedMetrics, error) {
+	var metrics AdvancedMetrics
+	var err error
+	if metrics.WinRate, metrics.GradedThumbnailCount, err = queryWinRate(tx, userID); err != nil {
+		return nil, fmt.Errorf("query win rate: %w", err)
+	}
+	userGrades := tx.Table("grades").Where("grades.user_id = ?", userID).Session(&gorm.Session{})
+	if metrics.Platforms, err = queryGroupAverages(userGrades, "platform"); err != nil {
+		return nil, fmt.Errorf("query platform averages: %w", err)
+	}
+	// The conditions on user_id and status let PostgreSQL read the styles from the gallery index alone.
+	styledGrades := userGrades.Joins(`JOIN thumbnails ON thumbnails.id = thumbnail_id
+		AND thumbnails.user_id = grades.user_id AND status = 'ready' AND style_id <> ''`)
+	if metrics.Styles, err = queryGroupAverages(styledGrades, "style_id"); err != nil {
+		return nil, fmt.Errorf("query style averages: %w", err)
+	}
+	if metrics.MonthlyActivity, err = queryMonthlyActivity(tx, userID, now); err != nil {
+		return nil, fmt.Errorf("query monthly activity: %w", err)
+	}
+	if metrics.WeakestCriteria, err = queryWeakestCriteria(userGrades); err != nil {
+		return nil, fmt.Errorf("query weakest criteria: %w", err)
+	}
+	return &metrics, nil
+}
+
+func queryWinRate(tx *gorm.DB, userID uuid.UUID) (winRate float64, gradedThumbnailCount int, err error) {
+	err = tx.Raw(`
+		SELECT coalesce(avg((overall >= ?)::int), 0)::float8, count(*)
+		FROM (
+			SELECT DISTINCT ON (thumbnail_id) overall FROM grades WHERE user_id = ?
+			ORDER BY thumbnail_id, `+grade.NewestFirst+`
+		) AS latest_grades`, grade.MinWinningScore, userID).Row().Scan(&winRate, &gradedThumbnailCount)
+	return winRate, gradedThumbnailCount, err
+}
+
+func queryGroupAverages(grades *gorm.DB, groupColumn string) ([]GroupAverage, error) {
+	var averages []GroupAverage
+	err := grades.Select(groupColumn + " AS id, round(avg(overall))::int AS average, count(*) AS grade_count").
+		Group(groupColumn).Order("avg(overall) DESC, " + groupColumn).Scan(&averages).Error
+	return averages, err
+}
+
+func queryMonthlyActivity(tx *gorm.DB, userID uuid.UUID, now time.Time) ([]MonthlyActivity, error) {
+	const scope = "user_id = @userID AND created_at >= @start AND created_at < @end"
+	months := make([]MonthlyActivity, activityMonthCount)
+	for index := range months {
+		month := &months[index]
+		monthOffset := index - (activityMonthCount - 1)
+		month.Start = calculateMonthStart(now, monthOffset)
+		err := tx.Raw(`SELECT (SELECT count(*) FROM thumbnails WHERE status = 'ready' AND `+scope+`),
+			(SELECT count(*) FROM grades WHERE `+scope+`)`,
+			map[string]any{"userID": userID, "start": month.Start, "end": calculateMonthStart(now, monthOffset+1)},
+		).Row().Scan(&month.ThumbnailCount, &month.GradeCount)
+		if err != nil {
+			return nil, err
+		}
+	}
+	return months, nil
+}
+
+func calculateMonthStart(now time.Time, monthOffset int) time.Time {
+	return time.Date(now.Year(), now.Month()+time.Month(monthOffset), 1, 0, 0, 0, 0, now.Location())
+}
+
+// queryWeakestCriteria orders the criteria by their unrounded means, lowest first.
+func queryWeakestCriteria(userGrades *gorm.DB) ([]CriterionAverage, error) {
+	var recentScores []grade.Scores
+	err := userGrades.Model(&grade.Grade{}).Order(grade.NewestFirst).Limit(recentGradeCount).Find(&recentScores).Error
+	if err != nil || len(recentScores) == 0 {
+		return nil, err
+	}
+	sums := map[ai.Criterion]int{}
+	for _, scores := range recentScores {
+		for criterion, score := range scores.MapByCriterion() {
+			sums[criterion] += score
+		}
+	}
+	averages := make([]CriterionAverage, len(ai.Criteria))
+	for index, criterion := range ai.Criteria {
+		averages[index] = CriterionAverage{Criterion: criterion, Average: grade.CalculateMean(sums[criterion], len(recentScores))}
+	}
+	slices.SortStableFunc(averages, func(a, b CriterionAverage) int { return cmp.Compare(sums[a.Criterion], sums[b.Criterion]) })
+	return averages, nil
+}

@@ -1,0 +1,2 @@
+DROP TABLE comparisons, grades;
+DROP DOMAIN score;
