@@ -11,7 +11,8 @@ function readLinearChannel(color: string, offset: number): number {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 }
 
-function calculateLuminance(color: string): number {
+/** Returns the WCAG relative luminance of a #RRGGBB color, from 0 to 1. */
+export function calculateLuminance(color: string): number {
   return (
     0.2126 * readLinearChannel(color, 1) +
     0.7152 * readLinearChannel(color, 3) +
@@ -23,11 +24,4 @@ function calculateLuminance(color: string): number {
 export function calculateContrast(first: string, second: string): number {
   const luminances = [calculateLuminance(first), calculateLuminance(second)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
-
-/** Returns whichever of two colors contrasts more with `background`. */
-export function selectContrastingColor(background: string, first: string, second: string): string {
-  return calculateContrast(background, first) >= calculateContrast(background, second)
-    ? first
-    : second;
 }

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { colors as themeColors, radii, sizes, spacing } from '@/theme';
-import { brandSwatches } from '@/theme/brand';
 
-import { selectNeutralColor } from './previewColors';
+import { isLightColor } from './previewColors';
 
 interface ColorSlotsProps {
   colors: string[];
@@ -18,7 +17,7 @@ export function ColorSlots({ colors, slotCount, onRemove }: ColorSlotsProps): Re
   return (
     <View style={styles.row}>
       {colors.map((color) => {
-        const neutralColor = selectNeutralColor(color);
+        const contentColor = isLightColor(color) ? 'text' : 'textInverse';
         return (
           <View key={color} style={styles.cell}>
             <Touchable
@@ -26,16 +25,13 @@ export function ColorSlots({ colors, slotCount, onRemove }: ColorSlotsProps): Re
               onPress={() => onRemove(color)}
               style={[styles.slot, { backgroundColor: color }]}
             >
-              <Icon
-                name="close"
-                size={16}
-                color={neutralColor === brandSwatches.White ? 'textInverse' : 'text'}
-              />
+              <Icon name="close" size={16} color={contentColor} />
               <Text
                 variant="captionStrong"
                 allowFontScaling={false}
                 numberOfLines={1}
-                style={[styles.code, { color: neutralColor }]}
+                color={contentColor}
+                style={styles.code}
               >
                 {color.slice(1)}
               </Text>

@@ -1,7 +1,9 @@
-import { calculateContrast, selectContrastingColor } from '@/lib/color';
+import { calculateContrast, calculateLuminance } from '@/lib/color';
 import { colors as themeColors } from '@/theme';
 import { brandSwatches } from '@/theme/brand';
 
+const { Black, White, Yellow } = brandSwatches;
+const MIN_LIGHT_LUMINANCE = 0.19;
 const MIN_TEXT_CONTRAST = 4.5;
 
 export interface PreviewColors {
@@ -12,23 +14,27 @@ export interface PreviewColors {
   lastLine: string;
 }
 
-/** Returns black or white, whichever is more readable on `background`. */
-export function selectNeutralColor(background: string): string {
-  return selectContrastingColor(background, brandSwatches.White, brandSwatches.Black);
+export function isLightColor(color: string): boolean {
+  return calculateLuminance(color) >= MIN_LIGHT_LUMINANCE;
+}
+
+/** Returns the colors of the headline's first and last lines, as the server's renderer picks them. */
+function selectLineColors(colors: string[]): [string, string] {
+  const [firstLight, secondLight] = colors.filter(isLightColor);
+  if (firstLight) return secondLight ? [firstLight, secondLight] : [White, firstLight];
+  const [first, second] = colors;
+  return first ? [first, second ?? first] : [White, Yellow];
 }
 
 /** Assigns a profile's colors to the parts of its preview, keeping the headline readable. */
-export function selectPreviewColors(profileColors: string[]): PreviewColors {
-  const [background = themeColors.inverseTrack, ...others] = profileColors;
-  const neutral = selectNeutralColor(background);
-  const readable = others.filter(
-    (color) => calculateContrast(background, color) >= MIN_TEXT_CONTRAST,
+export function selectPreviewColors(colors: string[]): PreviewColors {
+  const [firstLine, lastLine] = selectLineColors(colors);
+  const background =
+    colors.find((color) =>
+      [firstLine, lastLine].every((line) => calculateContrast(color, line) >= MIN_TEXT_CONTRAST),
+    ) ?? (isLightColor(firstLine) ? Black : White);
+  const [pattern = themeColors.neutralFill, subject = lastLine] = colors.filter(
+    (color) => color !== background,
   );
-  return {
-    background,
-    pattern: others[0] ?? themeColors.neutralFill,
-    subject: others[1] ?? others[0] ?? neutral,
-    firstLine: readable[1] ?? neutral,
-    lastLine: readable[0] ?? neutral,
-  };
+  return { background, pattern, subject, firstLine, lastLine };
 }
