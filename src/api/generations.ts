@@ -42,6 +42,10 @@ export function useUnfinishedGenerations(): UnfinishedGeneration[] {
   return data;
 }
 
+export function refreshGenerations(): void {
+  void queryClient.invalidateQueries(generationsQuery);
+}
+
 /** Deletes a failed generation, which removes its notice. */
 export async function dismissGeneration(thumbnailId: string): Promise<void> {
   await queryClient.cancelQueries(generationsQuery);
@@ -51,7 +55,7 @@ export async function dismissGeneration(thumbnailId: string): Promise<void> {
   const params = { path: { id: thumbnailId } };
   // If the request fails, the refetch brings the notice back.
   await requestApi((api) => api.DELETE('/thumbnails/{id}', { params })).catch(() => undefined);
-  await queryClient.invalidateQueries(generationsQuery);
+  refreshGenerations();
 }
 
 export function isPending(generation: UnfinishedGeneration): boolean {

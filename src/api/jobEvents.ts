@@ -6,11 +6,29 @@ const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 8_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
+export type JobEventListener = (event: JobEvent) => void;
+
+const listeners = new Set<JobEventListener>();
+let closeConnection: (() => void) | undefined;
+
 /**
- * Opens a WebSocket that passes the user's job events to `onEvent`, and reopens it with backoff
- * when it drops. Events sent while it is closed are lost. Returns the function that closes it.
+ * Passes the user's job events to `listener`, and returns the unsubscribe function. All listeners
+ * share one WebSocket. Events sent while it is down are lost.
  */
-export function openJobEvents(onEvent: (event: JobEvent) => void): () => void {
+export function subscribeToJobEvents(listener: JobEventListener): () => void {
+  listeners.add(listener);
+  closeConnection ??= openConnection();
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      closeConnection?.();
+      closeConnection = undefined;
+    }
+  };
+}
+
+/** Opens the WebSocket and reopens it with backoff when it drops. Returns its close function. */
+function openConnection(): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -23,7 +41,7 @@ export function openJobEvents(onEvent: (event: JobEvent) => void): () => void {
       if (message.type === 'connected') {
         reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
       } else {
-        onEvent(message);
+        listeners.forEach((listener) => listener(message));
       }
     };
     socket.onclose = ({ code }) => {

@@ -23,7 +23,7 @@ interface Options<Body, Result> {
   quota: QuotaName;
   send: SendAIRequest<Body, Result>;
   /** Runs only while the component is mounted. */
-  onSuccess: (result: Result) => void;
+  onSuccess?: (result: Result) => void;
 }
 
 interface Attempt<Body> {
@@ -38,7 +38,7 @@ export interface AIRequest<Body> {
   idempotencyKey?: string;
   stage: JobStage;
   failure?: AIFailure;
-  /** Pass `idempotencyKey` only to continue a request that the server already has. */
+  /** `idempotencyKey` defaults to one that is kept for an equal `body` until it succeeds. */
   start: (body: Body, idempotencyKey?: string) => void;
   retry: () => void;
   reset: () => void;
@@ -58,7 +58,7 @@ export function useAIRequest<Body, Result>({
     mutationKey: [quota],
     mutationFn: ({ body, idempotencyKey }: Attempt<Body>) =>
       sendAIRequest(send, body, idempotencyKey),
-    onSuccess: (_result, { body }) => releaseIdempotencyKey(quota, body),
+    onSuccess: (_result, { idempotencyKey }) => releaseIdempotencyKey(idempotencyKey),
     onSettled: refreshAffectedQueries,
   });
   const { variables: attempt, error } = mutation;

@@ -1,18 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { openJobEvents } from '@/api/jobEvents';
+import { subscribeToJobEvents, type JobEventListener } from '@/api/jobEvents';
 import { useIsOnline } from '@/api/network';
-import type { JobEvent } from '@/api/types';
 
-/** Passes job events to `onEvent` while `isEnabled`, the screen is focused and the phone is online. */
-export function useJobEvents(onEvent: (event: JobEvent) => void, isEnabled = true): void {
-  const handleEvent = useEffectEvent(onEvent);
+/** Passes job events to `listener` while the screen is focused and the phone is online. */
+export function useJobEvents(listener: JobEventListener): void {
+  const handleEvent = useEffectEvent(listener);
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const shouldConnect = isEnabled && isFocused && isOnline;
 
   useEffect(() => {
-    return shouldConnect ? openJobEvents((event) => handleEvent(event)) : undefined;
-  }, [shouldConnect]);
+    return isFocused && isOnline ? subscribeToJobEvents((event) => handleEvent(event)) : undefined;
+  }, [isFocused, isOnline]);
 }

@@ -29,21 +29,22 @@ onSessionEnd(() => {
   unansweredKeys.clear();
 });
 
-function getFingerprint(quota: QuotaName, body: unknown): string {
-  return JSON.stringify([quota, body]);
-}
-
 /** Returns the same Idempotency-Key for an equal `body` until `releaseIdempotencyKey`. */
 export function getIdempotencyKey(quota: QuotaName, body: unknown): string {
-  const fingerprint = getFingerprint(quota, body);
+  const fingerprint = JSON.stringify([quota, body]);
   const idempotencyKey = unfinishedKeys.get(fingerprint) ?? randomUUID();
   unfinishedKeys.set(fingerprint, idempotencyKey);
   return idempotencyKey;
 }
 
-/** Makes the next request with `body` a new action, which the server charges again. */
-export function releaseIdempotencyKey(quota: QuotaName, body: unknown): void {
-  unfinishedKeys.delete(getFingerprint(quota, body));
+/** Makes the next request with the same body a new action, which the server charges again. */
+export function releaseIdempotencyKey(releasedKey: string): void {
+  unansweredKeys.delete(releasedKey);
+  unfinishedKeys.forEach((idempotencyKey, fingerprint) => {
+    if (idempotencyKey === releasedKey) {
+      unfinishedKeys.delete(fingerprint);
+    }
+  });
 }
 
 export function openQuotaPaywall(quota: QuotaName): void {

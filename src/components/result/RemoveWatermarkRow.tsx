@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useUsage } from '@/api/account';
-import { useIsOnline } from '@/api/network';
 import type { Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
-import { Card, ListRow, showToast } from '@/components/ui';
+import { showToast } from '@/components/ui';
 import { describeVersionError } from '@/lib/headline';
-import { colors } from '@/theme';
+
+import { ActionRow } from './ActionRow';
 
 interface RemoveWatermarkRowProps {
   thumbnail: Thumbnail;
@@ -21,7 +20,6 @@ export function RemoveWatermarkRow({
   thumbnail,
   onRemoved,
 }: RemoveWatermarkRowProps): ReactElement | null {
-  const isOnline = useIsOnline();
   const plan = useUsage().data?.plan;
   const createVersion = useCreateVersion();
   if (!thumbnail.watermarked || plan === undefined) {
@@ -29,7 +27,6 @@ export function RemoveWatermarkRow({
   }
 
   const needsUpgrade = plan === 'starter';
-  const offer = needsUpgrade ? 'Included with Creator and Pro.' : 'Free on your plan.';
 
   function removeWatermark(): void {
     const { id: thumbnailId, headline, headlinePosition } = thumbnail;
@@ -46,19 +43,12 @@ export function RemoveWatermarkRow({
   }
 
   return (
-    <Card style={styles.card}>
-      <ListRow
-        icon="water-outline"
-        title="Remove watermark"
-        subtitle={isOnline ? offer : 'Needs a connection.'}
-        trailing={createVersion.isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
-        disabled={!isOnline || createVersion.isPending}
-        onPress={needsUpgrade ? () => router.push('/paywall?reason=watermark') : removeWatermark}
-      />
-    </Card>
+    <ActionRow
+      icon="water-outline"
+      title="Remove watermark"
+      subtitle={needsUpgrade ? 'Included with Creator and Pro.' : 'Free on your plan.'}
+      loading={createVersion.isPending}
+      onPress={needsUpgrade ? () => router.push('/paywall?reason=watermark') : removeWatermark}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
-});

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { queryClient } from '@/api/queryClient';
+import { PastDueNotice } from '@/components/billing/PastDueNotice';
+import { GenerationNotices } from '@/components/home/GenerationNotices';
+import { HomeActions } from '@/components/home/HomeActions';
+import { RecentThumbnails } from '@/components/home/RecentThumbnails';
+import { UsageCard } from '@/components/home/UsageCard';
+import { IconButton, Screen } from '@/components/ui';
+
+export default function HomeRoute(): ReactElement {
+  return (
+    <Screen
+      header="tab"
+      title="Thumbstamp"
+      offlineMessage="You're offline. Showing what's saved."
+      headerRight={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => router.navigate('/settings')}
+        />
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <PastDueNotice />
+      <GenerationNotices />
+      <HomeActions />
+      <UsageCard />
+      <RecentThumbnails />
+    </Screen>
+  );
+}

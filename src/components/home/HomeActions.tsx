@@ -1,0 +1,109 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { STYLE_TILES } from '@/components/generate/styleTiles';
+import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { colors, radii, shadows, spacing } from '@/theme';
+
+export function HomeActions(): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Touchable
+        aria-label="Generate"
+        accessibilityHint="A thumbnail from just your title"
+        onPress={() => router.navigate('/generate')}
+        style={styles.hero}
+      >
+        <View style={styles.heroText}>
+          <Text variant="title" color="textInverse" numberOfLines={1} adjustsFontSizeToFit>
+            Generate
+          </Text>
+          <Text variant="bodySmall" color="textInverse">
+            A thumbnail from just your title
+          </Text>
+        </View>
+        <View aria-hidden style={styles.heroFrame}>
+          <Image source={STYLE_TILES.travel} alt="" style={styles.heroImage} />
+        </View>
+      </Touchable>
+      <View style={styles.row}>
+        <ActionCard
+          icon="ribbon-outline"
+          title="Grade"
+          description="Score it out of 100"
+          onPress={() => router.navigate('/grade')}
+        />
+        <ActionCard
+          icon="git-compare-outline"
+          title="Compare"
+          description="Pick A or B"
+          onPress={() => router.navigate('/compare')}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface ActionCardProps {
+  icon: IconName;
+  title: string;
+  description: string;
+  onPress: () => void;
+}
+
+function ActionCard({ icon, title, description, onPress }: ActionCardProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={description}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Icon name={icon} size={24} color="accent" />
+      <Text variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {description}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 112,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.accent,
+  },
+  heroText: { flex: 1 },
+  heroFrame: {
+    width: '46%',
+    padding: spacing.xs,
+    borderRadius: radii.frame,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+    transform: [{ rotate: '6deg' }],
+  },
+  heroImage: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.image },
+  row: { flexDirection: 'row', gap: spacing.md },
+  card: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});

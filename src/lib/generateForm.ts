@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import type {
+  Config,
+  Element,
+  GenerateRequest,
+  Limits,
+  PlatformId,
+  StyleId,
+  StyleProfile,
+} from '@/api/types';
+
+import { createOptionalTextSchema, createRequiredTextSchema } from './text';
+
+export interface GenerateFormValues {
+  title: string;
+  prompt: string;
+  platform: PlatformId;
+  /** Applies unless `profileId` names an available profile. */
+  styleId: StyleId;
+  profileId: string | null;
+  /** Null selects the default-on elements. */
+  elementIds: string[] | null;
+}
+
+/** The profiles and elements that the current plan may use. */
+export interface BrandOptions {
+  profiles: StyleProfile[];
+  elements: Element[];
+}
+
+/** The query of a `/generate` link. `elementIds` is comma-separated. */
+export type GenerateParams = Partial<Record<keyof GenerateFormValues, string>>;
+
+export const EMPTY_GENERATE_FORM: GenerateFormValues = {
+  title: '',
+  prompt: '',
+  platform: 'youtube',
+  styleId: 'modern',
+  profileId: null,
+  elementIds: null,
+};
+
+export function createGenerateSchema(
+  limits: Limits,
+): z.ZodType<GenerateFormValues, GenerateFormValues> {
+  return z.object({
+    title: createRequiredTextSchema({
+      maxLength: limits.titleLength,
+      blankMessage: "Type your video's title first.",
+    }),
+    prompt: createOptionalTextSchema({ maxLength: limits.promptLength }),
+    platform: z.custom<PlatformId>(),
+    styleId: z.custom<StyleId>(),
+    profileId: z.string().nullable(),
+    elementIds: z.array(z.string()).nullable(),
+  });
+}
+
+/** Returns the members of `elements` that `elementIds` selects; null selects the default-on ones. */
+export function selectElements(elements: Element[], elementIds: string[] | null): Element[] {
+  return elements.filter((element) => elementIds?.includes(element.id) ?? element.defaultOn);
+}
+
+/** Builds the request. `elementIds` is always explicit, so it matches what the form showed. */
+export function buildGenerateRequest(
+  { title, prompt, platform, styleId, profileId, elementIds }: GenerateFormValues,
+  { profiles, elements }: BrandOptions,
+): GenerateRequest {
+  const profile = profiles.find(({ id }) => id === profileId);
+  return {
+    title,
+    platform,
+    ...(prompt ? { prompt } : {}),
+    ...(profile ? { profileId: profile.id } : { styleId }),
+    elementIds: selectElements(elements, elementIds).map(({ id }) => id),
+  };
+}
+
+/** Reports whether `brandOptions` still has the profile and elements that `request` names. */
+export function canRepeatRequest(request: GenerateRequest, brandOptions: BrandOptions): boolean {
+  const availableIds = [...brandOptions.profiles, ...brandOptions.elements].map(({ id }) => id);
+  const requiredIds = [request.profileId ?? [], request.elementIds ?? []].flat();
+  return requiredIds.every((id) => availableIds.includes(id));
+}
+
+/** Copies the request's fields out of `source`, which can be a generated thumbnail. */
+export function extractGenerateRequest(
+  source: Omit<GenerateRequest, 'title'> & { title?: string },
+): GenerateRequest {
+  const { title = '', platform, prompt, styleId, profileId, elementIds = [] } = source;
+  return { title, platform, prompt: prompt || undefined, styleId, profileId, elementIds };
+}
+
+export function isSameRequest(first: GenerateRequest, second: GenerateRequest): boolean {
+  return (
+    JSON.stringify(extractGenerateRequest(first)) === JSON.stringify(extractGenerateRequest(second))
+  );
+}
+
+/** Returns the link that opens Generate filled in with `request`. */
+export function createGenerateHref({ elementIds, ...request }: GenerateRequest): {
+  pathname: '/generate';
+  params: GenerateParams;
+} {
+  return { pathname: '/generate', params: { ...request, elementIds: elementIds?.join(',') } };
+}
+
+/** Applies a link's `params` over the saved `draft`. A link with a title replaces all of it. */
+export function getInitialValues(
+  draft: GenerateFormValues,
+  params: GenerateParams,
+  config: Config,
+): GenerateFormValues {
+  const base = params.title === undefined ? draft : EMPTY_GENERATE_FORM;
+  const style = config.styles.find(({ id }) => id === params.styleId);
+  return {
+    title: params.title ?? base.title,
+    prompt: params.prompt ?? base.prompt,
+    platform: config.platforms.find(({ id }) => id === params.platform)?.id ?? base.platform,
+    styleId: style?.id ?? base.styleId,
+    profileId: params.profileId ?? (style ? null : base.profileId),
+    elementIds: params.elementIds?.split(',').filter(Boolean) ?? base.elementIds,
+  };
+}

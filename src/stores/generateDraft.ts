@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { onSessionEnd } from '@/api/session';
+import { EMPTY_GENERATE_FORM, type GenerateFormValues } from '@/lib/generateForm';
+import { normalizeText } from '@/lib/text';
+
+interface DraftState {
+  draft: GenerateFormValues;
+  isRestored: boolean;
+}
+
+const useDraftStore = create<DraftState>()(
+  persist((): DraftState => ({ draft: EMPTY_GENERATE_FORM, isRestored: false }), {
+    name: 'generateDraft',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ draft }) => ({ draft }),
+    // The callback also runs when the stored draft is unreadable; the form then starts empty.
+    onRehydrateStorage: () => (): void => void useDraftStore.setState({ isRestored: true }),
+  }),
+);
+
+onSessionEnd(() => saveDraft(EMPTY_GENERATE_FORM));
+
+/** Reports whether `getDraft` returns the draft that was stored before the app started. */
+export function useIsDraftRestored(): boolean {
+  return useDraftStore((state) => state.isRestored);
+}
+
+export function getDraft(): GenerateFormValues {
+  return useDraftStore.getState().draft;
+}
+
+export function saveDraft(draft: GenerateFormValues): void {
+  useDraftStore.setState({ draft });
+}
+
+/** Clears the draft if its title is `generatedTitle`. The platform and style stay for next time. */
+export function clearGeneratedDraft(generatedTitle: string): void {
+  const draft = getDraft();
+  if (normalizeText(draft.title) === generatedTitle) {
+    saveDraft({ ...draft, title: '', prompt: '', elementIds: null });
+  }
+}
