@@ -13,13 +13,6 @@ import { StyleGrid } from './StyleGrid';
 const LONG_TITLE_HINT =
   "That's long for a thumbnail, so we'll shorten it to a few words. You can edit them for free.";
 
-// The fields wrap so that long text stays visible, but Return still closes the keyboard.
-const WRAPPING_INPUT_PROPS = {
-  multiline: true,
-  submitBehavior: 'blurAndSubmit',
-  returnKeyType: 'done',
-} as const;
-
 interface GenerateFieldsProps {
   control: Control<GenerateFormValues>;
   config: Config;
@@ -69,8 +62,8 @@ function TitleField({ control, limits }: TextFieldProps): ReactElement {
   const length = countCharacters(value);
   return (
     <TextField
-      {...WRAPPING_INPUT_PROPS}
       ref={ref}
+      returnKeyType="done"
       label="Video title"
       placeholder="48 hours in Bali"
       counter={`${length}/${limits.titleLength}`}
@@ -88,8 +81,10 @@ function PromptField({ control, limits }: TextFieldProps): ReactElement {
   const length = countCharacters(value);
   return (
     <TextField
-      {...WRAPPING_INPUT_PROPS}
       ref={ref}
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
       label="What should the picture show?"
       placeholder="A sunny street, morning coffee…"
       counter={length === 0 ? 'Optional' : `${length}/${limits.promptLength}`}

@@ -1,0 +1,124 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { ThumbnailDetail } from '@/api/types';
+import {
+  buildThumbnail,
+  buildThumbnailDetail,
+  buildUsage,
+  renderApp,
+  stubApi,
+  type StubbedRoutes,
+} from '@/test';
+import { GENERATE_ROUTE, PRO_ROUTES } from '@/test/generationFixtures';
+
+const user = userEvent.setup();
+const VERSION_ROUTE = 'POST /thumbnails/thumbnail-1/versions';
+
+async function openResult(overrides: Partial<ThumbnailDetail> = {}, routes: StubbedRoutes = {}) {
+  const api = stubApi({
+    'GET /thumbnails/thumbnail-1': buildThumbnailDetail(overrides),
+    [GENERATE_ROUTE]: buildThumbnail({ id: 'thumbnail-2' }),
+    [VERSION_ROUTE]: buildThumbnail({ id: 'thumbnail-2', watermarked: false }),
+    ...routes,
+  });
+  const app = await renderApp('/result/thumbnail-1');
+  await screen.findByRole('button', { name: 'Regenerate', busy: false });
+  return { api, app };
+}
+
+function pressButton(name: string | RegExp) {
+  return user.press(screen.getByRole('button', { name }));
+}
+
+it('saves the image to Photos', async () => {
+  const { app } = await openResult();
+
+  await pressButton('Save to Photos');
+
+  await waitFor(() => expect(app.device.saveToPhotos).toHaveBeenCalledTimes(1));
+});
+
+it('shares the image', async () => {
+  const { app } = await openResult();
+
+  await pressButton('Share');
+
+  await waitFor(() => expect(app.device.shareFile).toHaveBeenCalledTimes(1));
+});
+
+it('says why a headline was omitted', async () => {
+  await openResult({ headline: '', headlineOmitted: true });
+
+  expect(screen.getByText('We left the headline off')).toBeOnTheScreen();
+});
+
+it.each([
+  ['youtube', /duration/],
+  ['tiktok', /TikTok profile grid/],
+  ['instagram', /Instagram profile grid/],
+  ['twitter', /profile photo/],
+  ['facebook', /Facebook feed/],
+] as const)('previews a %s thumbnail in its own feed', async (platform, name) => {
+  await openResult({ platform });
+
+  expect(screen.getByRole('img', { name })).toBeOnTheScreen();
+});
+
+it('fills in Generate for another platform', async () => {
+  await openResult({ title: 'Tips | 100% & more?', prompt: 'A desk', styleId: 'tech' });
+
+  await pressButton(/Make for another platform/);
+  await pressButton(/TikTok/);
+
+  expect(await screen.findByLabelText('Video title')).toHaveDisplayValue('Tips | 100% & more?');
+  expect(screen.getByRole('radio', { name: 'TikTok' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Tech' })).toBeChecked();
+});
+
+describe('Regenerate', () => {
+  it('repeats the request and shows the new thumbnail', async () => {
+    const request = { title: 'Hike', prompt: 'A ridge', profileId: 'profile-1', elementIds: [] };
+    const { api, app } = await openResult({ ...request, styleId: undefined }, PRO_ROUTES);
+
+    await pressButton('Regenerate');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/result/thumbnail-2'));
+    expect(api.getRequests(GENERATE_ROUTE)[0]?.body).toEqual({ ...request, platform: 'youtube' });
+  });
+
+  it('opens the form when the profile was deleted', async () => {
+    const { api, app } = await openResult({ profileId: 'deleted-profile' }, PRO_ROUTES);
+
+    await pressButton('Regenerate');
+
+    expect(app.getPathname()).toBe('/generate');
+    expect(api.getRequests(GENERATE_ROUTE)).toEqual([]);
+  });
+});
+
+describe('Remove watermark', () => {
+  it('opens the paywall on Starter', async () => {
+    const { app } = await openResult({ watermarked: true });
+
+    await pressButton(/Remove watermark/);
+
+    expect(app.getSearchParams()).toEqual({ reason: 'watermark' });
+  });
+
+  it('redraws the same headline on a paid plan', async () => {
+    const headline = { headline: 'My first\nvlog', headlinePosition: 'right' } as const;
+    const routes = { 'GET /usage': buildUsage({ plan: 'creator' }) };
+    const { api, app } = await openResult({ watermarked: true, ...headline }, routes);
+
+    await pressButton(/Remove watermark/);
+
+    await waitFor(() => expect(app.getPathname()).toBe('/result/thumbnail-2'));
+    expect(api.getRequests(VERSION_ROUTE)[0]?.body).toEqual(headline);
+  });
+
+  it('is not offered for a thumbnail without one', async () => {
+    await openResult({ watermarked: false });
+
+    expect(screen.queryByText('Remove watermark')).toBeNull();
+  });
+});
