@@ -1,7 +1,11 @@
 import type { JobStage } from '@/api/types';
 
 const STAGES: JobStage[] = ['queued', 'generating', 'rendering'];
-const ACTIVE_LABELS = ['Sending your title and style', 'Painting the scene', 'Adding your headline'];
+const ACTIVE_LABELS = [
+  'Sending your title and style',
+  'Painting the scene',
+  'Adding your headline',
+];
 const COMPLETE_LABELS = ['Got your title and style', 'Painted the scene'];
 
 /** Returns the index of the furthest of `stages`, which come from sources with different delays. */

@@ -197,7 +197,10 @@ describe('brand options', () => {
 
   it("drops a draft's profile and elements after a downgrade", async () => {
     saveDraft({ ...EMPTY_GENERATE_FORM, profileId: 'profile-1', elementIds: ['logo-1'] });
-    const { api } = await openForm({ ...PRO_ROUTES, 'GET /usage': buildUsage({ plan: 'creator' }) });
+    const { api } = await openForm({
+      ...PRO_ROUTES,
+      'GET /usage': buildUsage({ plan: 'creator' }),
+    });
 
     expect(screen.queryByText('Trail diaries')).toBeNull();
     expect(screen.queryByText('Use my elements')).toBeNull();

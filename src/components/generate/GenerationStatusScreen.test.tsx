@@ -33,7 +33,9 @@ function getKeys(api: ApiStub) {
 }
 
 function sendStage(idempotencyKey: string | null | undefined, stage: string) {
-  act(() => FakeWebSocket.getLatest().simulateMessage({ type: 'generation', idempotencyKey, stage }));
+  act(() =>
+    FakeWebSocket.getLatest().simulateMessage({ type: 'generation', idempotencyKey, stage }),
+  );
 }
 
 describe('progress', () => {

@@ -73,7 +73,12 @@ export function StyleGrid({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
+  },
   cell: { width: '33.33%', paddingHorizontal: spacing.xs },
   wideCell: { width: '50%', paddingHorizontal: spacing.xs },
 });

@@ -52,7 +52,9 @@ function GenerationNotice({ generation }: { generation: UnfinishedGeneration }):
   return (
     <FailureNotice
       generation={generation}
-      failure={retry.failure ?? { ...describeAIError('generations', storedError), isUncharged: true }}
+      failure={
+        retry.failure ?? { ...describeAIError('generations', storedError), isUncharged: true }
+      }
       onRetry={() => retry.start(request, idempotencyKey)}
     />
   );

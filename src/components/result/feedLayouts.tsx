@@ -168,7 +168,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.feedSurface,
   },
   iconRow: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: spacing.md },
-  youtubeRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+  youtubeRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   youtubeImage: { width: YOUTUBE_LIST_WIDTH, borderRadius: radii.frame },
   duration: {
     position: 'absolute',
@@ -179,7 +184,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.imageScrim,
   },
   grid: { flexDirection: 'row', gap: 2, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  gridCell: { flex: 1, aspectRatio: PROFILE_GRID_ASPECT_RATIO, backgroundColor: colors.feedSurface },
+  gridCell: {
+    flex: 1,
+    aspectRatio: PROFILE_GRID_ASPECT_RATIO,
+    backgroundColor: colors.feedSurface,
+  },
   playCount: {
     position: 'absolute',
     left: spacing.xs,
@@ -195,5 +204,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   twitterAvatar: { marginTop: -42, borderWidth: 3, borderColor: colors.feedBackground },
-  facebookHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  facebookHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
 });

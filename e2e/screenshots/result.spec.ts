@@ -1,0 +1,79 @@
+import { captureScreen, expect, signUp, test } from '../support';
+import { expectResult } from '../support/generate';
+
+test('result on Starter', async ({ page, context }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/result/${thumbnail.id}`);
+  await expectResult(page);
+  await captureScreen(page, 'result-youtube');
+  await captureScreen(page, 'result-youtube-full', { height: 1020 });
+
+  await page.getByRole('button', { name: 'Make for another platform' }).click();
+  await expect(page.getByRole('heading', { name: 'Where else?' })).toBeVisible();
+  await captureScreen(page, 'result-other-platform');
+
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await context.setOffline(true);
+  await expect(page.getByRole('button', { name: 'Regenerate' })).toBeDisabled();
+  await captureScreen(page, 'result-offline', { height: 1020 });
+});
+
+for (const request of [
+  { platform: 'tiktok', styleId: 'gaming', title: 'Final boss, no hits' },
+  { platform: 'instagram', styleId: 'travel', title: '48 hours in Bali' },
+  { platform: 'twitter', styleId: 'cinematic', title: 'Alone in the Alps' },
+  { platform: 'facebook', styleId: 'food', title: '10-minute pizza' },
+] as const) {
+  test(`result for ${request.platform}`, async ({ page }) => {
+    const account = await signUp(page, 'creator');
+    const thumbnail = await account.generateThumbnail(request);
+    await page.goto(`/result/${thumbnail.id}`);
+    await expectResult(page);
+    await captureScreen(page, `result-${request.platform}`);
+    await captureScreen(page, `result-${request.platform}-full`, { height: 1180 });
+  });
+}
+
+test('result without a drawable headline', async ({ page }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail({ title: 'ᎣᏏᏲ ᏂᎦᏓ' });
+  await page.goto(`/result/${thumbnail.id}`);
+  await expect(page.getByText('We left the headline off')).toBeVisible();
+  await captureScreen(page, 'result-headline-omitted');
+});
+
+test('result while loading', async ({ page }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.route(/:8080\/thumbnails/, () => {});
+  await page.goto(`/result/${thumbnail.id}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading your thumbnail' })).toBeVisible();
+  await captureScreen(page, 'result-loading');
+});
+
+test('headline editor', async ({ page }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/headline/${thumbnail.id}`);
+  const field = page.getByRole('textbox', { name: 'Headline' });
+  await expect(field).toBeVisible();
+  await captureScreen(page, 'headline-unchanged');
+
+  await page.getByRole('radio', { name: 'None' }).click();
+  await captureScreen(page, 'headline-none');
+
+  await page.getByRole('radio', { name: 'Right' }).click();
+  await field.fill('Day one\nin Lisbon');
+  await captureScreen(page, 'headline-edited');
+
+  await page.route('**/versions', (route) => route.abort());
+  await page.getByRole('button', { name: 'Apply headline' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'headline-error');
+
+  await page.unroute('**/versions');
+  await page.getByRole('button', { name: 'Apply headline' }).click();
+  await expectResult(page);
+  await captureScreen(page, 'headline-applied');
+});
