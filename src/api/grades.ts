@@ -1,0 +1,40 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { requestApi, type RequestOptions } from './client';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import type { Grade, GradeRequest, ThumbnailDetail } from './types';
+
+/** Returns the cached thumbnail details, which include their grades and comparisons. */
+export function listCachedDetails(): ThumbnailDetail[] {
+  return queryClient
+    .getQueriesData<ThumbnailDetail>({ queryKey: queryKeys.thumbnails.all })
+    .flatMap(([, data]) => (data?.grades ? [data] : []));
+}
+
+export async function createGrade(
+  body: GradeRequest,
+  { idempotencyKey, ...options }: RequestOptions & { idempotencyKey: string },
+): Promise<Grade> {
+  const grade = await requestApi(
+    (api) =>
+      api.POST('/grades', { params: { header: { 'Idempotency-Key': idempotencyKey } }, body }),
+    options,
+  );
+  queryClient.setQueryData(queryKeys.grades.detail(grade.id), grade);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.analytics });
+  return grade;
+}
+
+/** Loads one grade. A grade in a cached thumbnail's history needs no request. */
+export function useGrade(id: string): UseQueryResult<Grade> {
+  return useQuery({
+    queryKey: queryKeys.grades.detail(id),
+    queryFn: ({ signal }) =>
+      requestApi((api) => api.GET('/grades/{id}', { params: { path: { id } } }), { signal }),
+    initialData: () =>
+      listCachedDetails()
+        .flatMap((detail) => detail.grades)
+        .find((grade) => grade.id === id),
+  });
+}

@@ -1,0 +1,149 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+
+import type { Config, ThumbnailDetail } from '@/api/types';
+import { PlatformPicker } from '@/components/platform/PlatformPicker';
+import { ThumbnailFrame } from '@/components/thumbnail';
+import { Screen, TextField, type TextFieldProps } from '@/components/ui';
+import { ImageSlot } from '@/components/upload/ImageSlot';
+import { SelectionImage } from '@/components/upload/SelectionImage';
+import { SubmissionScreen } from '@/components/upload/SubmissionScreen';
+import { SubmitFooter } from '@/components/upload/SubmitFooter';
+import { useImageChooser } from '@/components/upload/useImageChooser';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { getSelectionAspectRatio } from '@/lib/imageSelection';
+import { countCharacters } from '@/lib/text';
+
+import { useGradeForm, type GradeFormValues } from './useGradeForm';
+
+export const GRADE_TITLE = 'Grade a thumbnail';
+
+const STEPS = ['Got your image', 'Opening it up', 'Scoring six criteria'] as const;
+const EMPTY_SLOT_ASPECT_RATIO = 16 / 9;
+/** A taller image is letterboxed, so that the fields below it stay in view. */
+const MIN_SLOT_ASPECT_RATIO = 3 / 2;
+
+interface GradeFormProps {
+  config: Config;
+  initialThumbnail?: ThumbnailDetail;
+  startsImmediately: boolean;
+}
+
+export function GradeForm({
+  config,
+  initialThumbnail,
+  startsImmediately,
+}: GradeFormProps): ReactElement {
+  const { control, hasTypedText, slots, platform, setPlatform, request, submit } = useGradeForm(
+    config,
+    initialThumbnail,
+  );
+  const { openChooser, loadingIndex, chooserSheet } = useImageChooser(slots);
+  const [selection] = slots.selections;
+  const aspectRatio = selection ? getSelectionAspectRatio(selection) : EMPTY_SLOT_ASPECT_RATIO;
+
+  const startGrading = useEffectEvent(() => {
+    // Without the parameter, a restored route cannot spend a second grading.
+    router.setParams({ start: undefined });
+    submit();
+  });
+  useEffect(() => {
+    if (startsImmediately) startGrading();
+  }, [startsImmediately]);
+
+  const isSubmitted =
+    startsImmediately || slots.uploadProgress !== undefined || request.status !== 'idle';
+  const { discardDialog } = useDiscardGuard(hasTypedText && !isSubmitted);
+
+  if (selection && isSubmitted) {
+    return (
+      <SubmissionScreen
+        title={GRADE_TITLE}
+        quota="gradings"
+        steps={STEPS}
+        editLabel="Change image"
+        slots={slots}
+        request={request}
+      >
+        <ThumbnailFrame aspectRatio={aspectRatio} tape rotation={-1.5}>
+          <SelectionImage selection={selection} />
+        </ThumbnailFrame>
+      </SubmissionScreen>
+    );
+  }
+
+  return (
+    <Screen
+      title={GRADE_TITLE}
+      footer={
+        <SubmitFooter
+          quota="gradings"
+          label="Grade"
+          icon="ribbon-outline"
+          slots={slots}
+          onSubmit={submit}
+        />
+      }
+    >
+      <ImageSlot
+        label="Thumbnail"
+        selection={selection}
+        aspectRatio={Math.max(aspectRatio, MIN_SLOT_ASPECT_RATIO)}
+        isLoading={loadingIndex !== undefined}
+        onPress={() => openChooser(0)}
+      />
+      <PlatformPicker value={platform} onChange={setPlatform} />
+      {selection && !selection.thumbnail && (
+        <OptionalTextField
+          control={control}
+          name="title"
+          label="Video title"
+          placeholder="The title it will appear with"
+          returnKeyType="done"
+          characterLimit={config.limits.titleLength}
+        />
+      )}
+      <OptionalTextField
+        control={control}
+        name="brandNote"
+        label="Brand note"
+        placeholder="Bold yellow text, my face on the left…"
+        hint="Without a note, brand consistency scores how well the image holds together on its own."
+        multiline
+        characterLimit={config.limits.brandNoteLength}
+      />
+      {chooserSheet}
+      {discardDialog}
+    </Screen>
+  );
+}
+
+interface OptionalTextFieldProps extends TextFieldProps {
+  control: Control<GradeFormValues>;
+  name: keyof GradeFormValues;
+  characterLimit: number;
+}
+
+function OptionalTextField({
+  control,
+  name,
+  characterLimit,
+  ...props
+}: OptionalTextFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      counter={value ? `${countCharacters(value)}/${characterLimit}` : 'Optional'}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useThumbnails } from '@/api/thumbnails';
+import type { Thumbnail } from '@/api/types';
+import { ThumbnailCard, ThumbnailCardSkeleton } from '@/components/thumbnail';
+import {
+  Card,
+  ListRow,
+  QueryFallback,
+  SectionHeader,
+  Sheet,
+  SkeletonGroup,
+  Text,
+} from '@/components/ui';
+import { colors, spacing } from '@/theme';
+
+const CARD_ASPECT_RATIO = 16 / 9;
+
+interface ChooserListProps {
+  /** A thumbnail to leave out, because the other slot holds it. */
+  excludedId?: string;
+  onSelectThumbnail: (thumbnail: Thumbnail) => void;
+  onSelectPhotos: () => void;
+}
+
+interface ImageChooserSheetProps extends ChooserListProps {
+  visible: boolean;
+  onClose: () => void;
+  onDismiss: () => void;
+}
+
+/** Offers the photo library and the user's gallery. */
+export function ImageChooserSheet({
+  visible,
+  onClose,
+  onDismiss,
+  ...listProps
+}: ImageChooserSheetProps): ReactElement {
+  return (
+    <Sheet
+      visible={visible}
+      title="Choose an image"
+      scrollable={false}
+      onClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <ChooserList {...listProps} />
+    </Sheet>
+  );
+}
+
+function ChooserList({
+  excludedId,
+  onSelectThumbnail,
+  onSelectPhotos,
+}: ChooserListProps): ReactElement {
+  const { thumbnails, totalCount, query } = useThumbnails();
+  const fallback = <QueryFallback query={query} skeleton={<RowSkeleton />} />;
+
+  return (
+    <FlatList
+      data={thumbnails.filter(({ id }) => id !== excludedId)}
+      numColumns={2}
+      renderItem={({ item }) => (
+        <ThumbnailCard
+          thumbnail={item}
+          areaAspectRatio={CARD_ASPECT_RATIO}
+          onPress={onSelectThumbnail}
+          style={styles.card}
+        />
+      )}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <Card style={styles.photosCard}>
+            <ListRow
+              icon="images-outline"
+              title="Choose from Photos"
+              subtitle="Any thumbnail, wherever it was made"
+              onPress={onSelectPhotos}
+            />
+          </Card>
+          <SectionHeader title="Your gallery" />
+        </View>
+      }
+      ListEmptyComponent={
+        totalCount === undefined ? (
+          fallback
+        ) : (
+          <Text variant="bodySmall" color="textSecondary">
+            {excludedId ? 'Nothing else here yet.' : 'Nothing here yet.'} Thumbnails that you
+            generate or grade show up here.
+          </Text>
+        )
+      }
+      ListFooterComponent={query.isFetchingNextPage ? <RowSkeleton /> : null}
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function RowSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup label="Loading your gallery" style={styles.row}>
+      <ThumbnailCardSkeleton style={styles.card} />
+      <ThumbnailCardSkeleton style={styles.card} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  header: { gap: spacing.lg },
+  photosCard: { paddingVertical: 0, backgroundColor: colors.background },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  card: { width: '48.3%', borderWidth: 1, borderColor: colors.track },
+});

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { getThumbnailTitle } from '@/components/thumbnail';
+import { Icon, Text, Touchable } from '@/components/ui';
+import type { ImageSelection } from '@/lib/imageSelection';
+import { colors, radii, shadows, sizes, spacing } from '@/theme';
+
+import { SelectionImage } from './SelectionImage';
+
+interface ImageSlotProps {
+  /** Names the slot, such as "Option A". */
+  label: string;
+  selection: ImageSelection | undefined;
+  /** The ratio of the image area. An image of another ratio is letterboxed. */
+  aspectRatio: number;
+  /** Whether a picked image is being converted. */
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** A form field that shows the chosen image, or invites the user to choose one. */
+export function ImageSlot({
+  label,
+  selection,
+  aspectRatio,
+  isLoading,
+  onPress,
+}: ImageSlotProps): ReactElement {
+  const title = selection?.thumbnail ? getThumbnailTitle(selection.thumbnail) : 'From Photos';
+
+  return (
+    <Touchable
+      aria-label={selection ? `${label}: ${title}. Change image` : `${label}: choose an image`}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={() => onPress()}
+      style={styles.frame}
+    >
+      <View style={[styles.imageArea, { aspectRatio }, !selection && styles.emptyArea]}>
+        {selection && !isLoading && <SelectionImage selection={selection} />}
+        {isLoading && <ActivityIndicator color={colors.accent} />}
+        {!selection && !isLoading && (
+          <View style={styles.addIcon}>
+            <Icon name="add" size={26} color="accent" />
+          </View>
+        )}
+      </View>
+      <View style={styles.caption}>
+        <Text variant="frameCaption">{label}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+          {selection ? title : ''}
+        </Text>
+        <Text variant="label" color="accent">
+          {selection ? 'Change' : 'Choose'}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    padding: spacing.sm,
+    borderRadius: radii.frame,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  imageArea: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.image,
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
+  emptyArea: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  addIcon: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentSubtle,
+  },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: 2,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flex: 1 },
+});
