@@ -1,11 +1,13 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useConfig } from '@/api/config';
 import type { PlatformId, StyleId, ThumbnailSource } from '@/api/types';
+import { STYLE_TILES } from '@/components/generate/styleTiles';
 import type { DateRange } from '@/lib/dateRange';
 import { PLATFORM_ICONS } from '@/lib/platformIcons';
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { DateFilter } from './DateFilter';
 import { OptionFilter, type FilterOption } from './OptionFilter';
@@ -33,7 +35,10 @@ export function GalleryFilterBar({ value, onChange }: GalleryFilterBarProps): Re
     ...platform,
     icon: PLATFORM_ICONS[platform.id],
   }));
-  const styleOptions = config?.styles ?? [];
+  const styleOptions = (config?.styles ?? []).map((style) => ({
+    ...style,
+    leading: <Image source={STYLE_TILES[style.id]} alt="" style={styles.styleTile} />,
+  }));
 
   return (
     <ScrollView
@@ -72,6 +77,7 @@ export function GalleryFilterBar({ value, onChange }: GalleryFilterBarProps): Re
 }
 
 const styles = StyleSheet.create({
+  styleTile: { width: 64, height: 36, marginVertical: -6, borderRadius: radii.image },
   bar: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: 6, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
 });

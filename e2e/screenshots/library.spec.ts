@@ -1,0 +1,125 @@
+import type { Page } from '@playwright/test';
+
+import { API_ORIGIN, captureScreen, createPng, expect, signUp, test } from '../support';
+import { getThumbnailCards, populateGallery, selectFilter } from '../support/library';
+
+const MISSING_ID = '00000000-0000-4000-8000-000000000000';
+
+async function captureState(page: Page, name: string, text: string, height?: number) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name, { height });
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('gallery', async ({ page, context }) => {
+  await populateGallery(await signUp(page, 'pro'));
+  await page.goto('/gallery');
+  await captureState(page, 'gallery', '8 thumbnails');
+
+  await context.setOffline(true);
+  await captureState(page, 'gallery-offline', 'Showing saved thumbnails');
+  await context.setOffline(false);
+
+  await pressButton(page, 'Platform');
+  await captureState(page, 'gallery-platform-sheet', 'All platforms');
+  await page.getByRole('radio', { name: 'YouTube' }).click();
+  await captureState(page, 'gallery-filtered', '3 thumbnails');
+
+  await pressButton(page, 'Style');
+  await captureState(page, 'gallery-style-sheet', 'All styles');
+  await page.getByRole('radio', { name: 'Podcast' }).click();
+  await captureState(page, 'gallery-no-results', 'No matches');
+
+  await selectFilter(page, 'Date', 'Choose dates');
+  await captureState(page, 'gallery-date-sheet', 'Apply dates');
+});
+
+test('thumbnail detail', async ({ page, context }) => {
+  const account = await signUp(page, 'pro');
+  const [newest, other, portrait] = await populateGallery(account);
+  await page.goto(`/thumbnail/${portrait!.id}`);
+  await captureState(page, 'detail-portrait', 'Grade history');
+
+  await account.compareThumbnails(newest!, other!);
+  await page.goto(`/thumbnail/${newest!.id}`);
+  await captureState(page, 'detail', 'Comparisons', 1080);
+
+  await pressButton(page, 'View full screen');
+  await captureState(page, 'detail-viewer', '1280 × 720');
+  await pressButton(page, 'Close');
+
+  await context.setOffline(true);
+  await captureState(page, 'detail-offline', 'need a connection');
+  await context.setOffline(false);
+
+  await pressButton(page, 'Delete thumbnail');
+  await captureState(page, 'detail-delete', 'Delete this thumbnail?');
+  await pressButton(page, 'Delete');
+  await expect(getThumbnailCards(page).first()).toBeVisible();
+  await captureState(page, 'detail-deleted', 'Thumbnail deleted');
+});
+
+test('ungraded thumbnail detail', async ({ page }) => {
+  const account = await signUp(page);
+  const title = 'I tried every budget camera for a month, and this one surprised me most';
+  const generated = await account.generateThumbnail({ title });
+  const uploaded = await account.uploadThumbnail(await createPng(page));
+
+  await page.goto(`/thumbnail/${generated.id}`);
+  await captureState(page, 'detail-watermarked', 'Remove watermark');
+  await page.goto(`/thumbnail/${uploaded.id}`);
+  await captureState(page, 'detail-uploaded', 'Not graded yet');
+});
+
+test('analytics', async ({ page, context }) => {
+  await populateGallery(await signUp(page, 'pro'));
+  await page.goto('/analytics');
+  await captureState(page, 'analytics', 'Score trend');
+  await captureState(page, 'analytics-full', 'Weakest criteria', 1800);
+
+  await context.setOffline(true);
+  await captureState(page, 'analytics-offline', 'Showing saved scores');
+});
+
+test('locked analytics', async ({ page }) => {
+  await populateGallery(await signUp(page, 'creator'));
+  await page.goto('/analytics');
+  await captureState(page, 'analytics-locked', 'Upgrade to Pro', 1200);
+});
+
+test('analytics with one grade', async ({ page }) => {
+  const account = await signUp(page);
+  await account.gradeThumbnail(await account.generateThumbnail(), 84);
+  await page.goto('/analytics');
+  await captureState(page, 'analytics-one-grade', 'Your first score');
+});
+
+for (const { name, path, emptyText } of [
+  { name: 'gallery', path: '/gallery', emptyText: 'Nothing here yet' },
+  { name: 'analytics', path: '/analytics', emptyText: 'No scores yet' },
+  { name: 'detail', path: `/thumbnail/${MISSING_ID}`, emptyText: "We couldn't find that" },
+]) {
+  test(`${name} without data`, async ({ page }) => {
+    await signUp(page);
+    let failRequests = () => {};
+    const failure = new Promise<void>((resolve) => (failRequests = resolve));
+    await page.route(new RegExp(`^${API_ORIGIN}/(thumbnails|analytics)`), async (route) => {
+      await failure;
+      await route.abort();
+    });
+
+    await page.goto(path);
+    await expect(page.getByRole('progressbar', { name: /^Loading/ })).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+
+    failRequests();
+    await captureState(page, `${name}-error`, "Can't reach Thumbstamp");
+
+    await page.unrouteAll();
+    await pressButton(page, 'Retry');
+    await captureState(page, `${name}-empty`, emptyText);
+  });
+}

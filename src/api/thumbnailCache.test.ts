@@ -1,0 +1,74 @@
+import { buildGrade, buildThumbnail, buildThumbnailDetail } from '@/test';
+
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { listCachedThumbnails, removeCachedThumbnail } from './thumbnailCache';
+import type { Thumbnail } from './types';
+
+const older = buildThumbnail({ id: 'older', createdAt: '2027-01-02T00:00:00Z', styleId: 'food' });
+const newer = buildThumbnail({
+  id: 'newer',
+  createdAt: '2027-01-09T00:00:00Z',
+  platform: 'tiktok',
+  source: 'uploaded',
+  styleId: undefined,
+});
+
+function cacheList(filters: object, items: Thumbnail[], updatedAt = 1) {
+  const page = { items, nextCursor: null, totalCount: items.length };
+  const data = { pages: [page], pageParams: [''] };
+  queryClient.setQueryData(queryKeys.thumbnails.list(filters), data, { updatedAt });
+}
+
+describe('listCachedThumbnails', () => {
+  it('merges every cached list, newest first, without duplicates', () => {
+    cacheList({ style: 'food' }, [older]);
+    cacheList({}, [newer]);
+    cacheList({ platform: 'tiktok' }, [newer]);
+
+    expect(listCachedThumbnails(queryClient)).toEqual([newer, older]);
+  });
+
+  it('takes a thumbnail from the most recent response', () => {
+    const graded = { ...older, latestGrade: { id: 'grade-1', overall: 85, letter: 'A' as const } };
+    cacheList({}, [graded], 2);
+    cacheList({ style: 'food' }, [older], 1);
+
+    expect(listCachedThumbnails(queryClient)).toEqual([graded]);
+  });
+
+  it.each([
+    [{ platform: 'tiktok' }, ['newer']],
+    [{ style: 'food' }, ['older']],
+    [{ source: 'uploaded' }, ['newer']],
+    [{ from: '2027-01-09T00:00:00.000Z' }, ['newer']],
+    [{ to: '2027-01-02T00:00:00.000Z' }, ['older']],
+    [{ platform: 'tiktok', source: 'generated' }, []],
+  ] as const)('applies the filters %j', (filters, expectedIds) => {
+    cacheList({}, [newer, older]);
+
+    expect(listCachedThumbnails(queryClient, filters).map(({ id }) => id)).toEqual(expectedIds);
+  });
+});
+
+describe('removeCachedThumbnail', () => {
+  it('removes the thumbnail from every list', () => {
+    cacheList({}, [newer, older]);
+    cacheList({ style: 'food' }, [older]);
+
+    removeCachedThumbnail(queryClient, 'older');
+
+    expect(listCachedThumbnails(queryClient)).toEqual([newer]);
+  });
+
+  it('removes its cached grades', () => {
+    const grade = buildGrade();
+    const detail = buildThumbnailDetail({ id: 'older', grades: [grade] });
+    queryClient.setQueryData(queryKeys.thumbnails.detail('older'), detail);
+    queryClient.setQueryData(queryKeys.grades.detail(grade.id), grade);
+
+    removeCachedThumbnail(queryClient, 'older');
+
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+});
