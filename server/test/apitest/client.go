@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"io"
 	"maps"
@@ -27,6 +28,7 @@ type Client struct {
 	Token string
 
 	t       testing.TB
+	ctx     context.Context
 	baseURL string
 	header  http.Header
 }
@@ -42,7 +44,7 @@ type Response struct {
 
 // NewClient returns an anonymous client of the server at baseURL.
 func NewClient(t testing.TB, baseURL string) *Client {
-	return &Client{t: t, baseURL: baseURL, header: http.Header{}}
+	return &Client{t: t, ctx: t.Context(), baseURL: baseURL, header: http.Header{}}
 }
 
 // WithHeader returns a copy of the client that also sends this header.
@@ -62,6 +64,13 @@ func (c *Client) WithIdempotencyKey(key string) *Client {
 func (c *Client) WithBaseURL(baseURL string) *Client {
 	clone := *c
 	clone.baseURL = baseURL
+	return &clone
+}
+
+// WithContext returns a copy of the client that disconnects when ctx ends.
+func (c *Client) WithContext(ctx context.Context) *Client {
+	clone := *c
+	clone.ctx = ctx
 	return &clone
 }
 
@@ -106,7 +115,7 @@ func (c *Client) PostFile(path string, file []byte, fields map[string]string) Re
 // SendRaw sends body unchanged.
 func (c *Client) SendRaw(method, path, contentType string, body []byte) Response {
 	result := Response{t: c.t}
-	request, err := http.NewRequestWithContext(c.t.Context(), method, c.baseURL+path, bytes.NewReader(body))
+	request, err := http.NewRequestWithContext(c.ctx, method, c.baseURL+path, bytes.NewReader(body))
 	if !assert.NoError(c.t, err) {
 		return result
 	}

@@ -7,6 +7,7 @@ import (
 	"image/draw"
 	"image/png"
 	"net/http"
+	"strconv"
 	"testing"
 
 	"github.com/google/uuid"
@@ -80,4 +81,70 @@ func EncodePNG(t testing.TB, width, height int, fill color.Color) []byte {
 	var encoded bytes.Buffer
 	require.NoError(t, png.Encode(&encoded, canvas))
 	return encoded.Bytes()
+}
+
+// PostGeneration sends the request of NewGenerateRequest.
+func (c *Client) PostGeneration() Response {
+	return c.Post("/thumbnails/generate", NewGenerateRequest())
+}
+
+// StartGeneration calls PostGeneration in the background.
+func (c *Client) StartGeneration() <-chan Response {
+	responses := make(chan Response, 1)
+	go func() { responses <- c.PostGeneration() }()
+	return responses
+}
+
+// ListUnfinishedGenerations returns the user's pending and failed generations.
+func (c *Client) ListUnfinishedGenerations() []api.UnfinishedGeneration {
+	c.t.Helper()
+	return Decode[api.ListUnfinishedGenerations200JSONResponse](c.Get("/generations"), http.StatusOK).Items
+}
+
+// GetImage downloads and decodes an image.
+func (c *Client) GetImage(key string) image.Image {
+	c.t.Helper()
+	response := c.Get("/images/" + key)
+	response.RequireStatus(http.StatusOK)
+	decoded, _, err := image.Decode(bytes.NewReader(response.Body))
+	require.NoError(c.t, err)
+	return decoded
+}
+
+// NewProfileInput returns a valid style profile.
+func NewProfileInput() api.StyleProfileInput {
+	return api.StyleProfileInput{
+		Name: "Trail diaries", Colors: []string{"#0B2230", "#FF9A4D"}, Fonts: []string{"anton"}, Mood: "calm", Composition: "centered",
+	}
+}
+
+// CreateProfile requires the profile of NewProfileInput to be created.
+func (c *Client) CreateProfile() api.StyleProfile {
+	c.t.Helper()
+	return Decode[api.StyleProfile](c.Post("/profiles", NewProfileInput()), http.StatusCreated)
+}
+
+// PostElement uploads a small magenta square as an element.
+func (c *Client) PostElement(kind api.ElementKind, isDefaultOn bool) Response {
+	fields := map[string]string{"name": "Channel mark", "kind": string(kind), "defaultOn": strconv.FormatBool(isDefaultOn)}
+	return c.PostFile("/elements", EncodePNG(c.t, 64, 64, color.NRGBA{R: 255, B: 255, A: 255}), fields)
+}
+
+// CreateElement requires PostElement to succeed.
+func (c *Client) CreateElement(kind api.ElementKind, isDefaultOn bool) api.Element {
+	c.t.Helper()
+	return Decode[api.Element](c.PostElement(kind, isDefaultOn), http.StatusCreated)
+}
+
+// CountStatuses sends requestCount requests at once and returns how often each status came back.
+func CountStatuses(requestCount int, send func(index int) Response) map[int]int {
+	statuses := make(chan int)
+	for index := range requestCount {
+		go func() { statuses <- send(index).Status }()
+	}
+	counts := map[int]int{}
+	for range requestCount {
+		counts[<-statuses]++
+	}
+	return counts
 }
