@@ -76,6 +76,11 @@ func run(ctx context.Context, logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	if parsed.SeedAccounts {
+		if err := seedAccounts(ctx, controls.app); err != nil {
+			return errors.Join(fmt.Errorf("seed accounts: %w", err), controls.app.Close())
+		}
+	}
 	controls.app.Handler = controls.newRouter(hosted.WrapAPI(controls.app.Handler))
 	return errors.Join(controls.app.Serve(ctx, listener), controls.app.Close())
 }

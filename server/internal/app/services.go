@@ -7,10 +7,13 @@ import (
 	"github.com/hibiken/asynq"
 
 	"thumbstamp/server/internal/account"
+	"thumbstamp/server/internal/analytics"
 	"thumbstamp/server/internal/applink"
 	"thumbstamp/server/internal/auth"
 	"thumbstamp/server/internal/billing"
 	"thumbstamp/server/internal/brand"
+	"thumbstamp/server/internal/comparison"
+	"thumbstamp/server/internal/grade"
 	"thumbstamp/server/internal/job"
 	"thumbstamp/server/internal/media"
 	"thumbstamp/server/internal/quota"
@@ -41,6 +44,9 @@ func (a *App) buildServices() (err error) {
 	a.Thumbnails = thumbnail.NewService(thumbnail.Dependencies{
 		DB: a.DB, Jobs: a.Jobs, AI: a.dependencies.AI, Renderer: renderer, Media: a.Media, Limiter: limiter, Now: now,
 	})
+	a.Grades = grade.NewService(grade.Dependencies{DB: a.DB, Jobs: a.Jobs, AI: a.dependencies.AI, Media: a.Media, Renderer: renderer})
+	a.Comparisons = comparison.NewService(comparison.Dependencies{DB: a.DB, Jobs: a.Jobs, Grades: a.Grades})
+	a.Analytics = analytics.NewService(analytics.Dependencies{DB: a.DB, Now: now})
 
 	a.Billing, err = billing.NewService(billing.Dependencies{
 		Config: a.dependencies.Billing, PublicURL: settings.PublicURL, ReturnURLs: returnURLs, DB: a.DB, Logger: logger, Now: now,

@@ -6,6 +6,7 @@ import (
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/brand"
 	"thumbstamp/server/internal/catalog"
+	"thumbstamp/server/internal/grade"
 	"thumbstamp/server/internal/plan"
 	"thumbstamp/server/internal/render"
 	"thumbstamp/server/internal/social"
@@ -32,7 +33,7 @@ func (h *handler) GetConfig(context.Context, api.GetConfigRequestObject) (api.Ge
 			HeadlineLength:         thumbnail.MaxHeadlineLength,
 			HeadlineEdits:          thumbnail.MaxHeadlineEdits,
 			UploadBytes:            render.MaxUploadBytes,
-			BrandNoteLength:        300,
+			BrandNoteLength:        grade.BrandNoteRule.MaxLength,
 			NameLength:             brand.MaxNameLength,
 			Profiles:               brand.MaxProfiles,
 			ProfileColors:          brand.MaxProfileColors,

@@ -12,10 +12,13 @@ import (
 
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/account"
+	"thumbstamp/server/internal/analytics"
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/auth"
 	"thumbstamp/server/internal/billing"
 	"thumbstamp/server/internal/brand"
+	"thumbstamp/server/internal/comparison"
+	"thumbstamp/server/internal/grade"
 	"thumbstamp/server/internal/job"
 	"thumbstamp/server/internal/media"
 	"thumbstamp/server/internal/quota"
@@ -25,15 +28,18 @@ import (
 
 // Services are the features behind the handlers.
 type Services struct {
-	Auth       *auth.Service
-	Quota      *quota.Service
-	Jobs       *job.Runner
-	Media      *media.Service
-	Thumbnails *thumbnail.Service
-	Brand      *brand.Service
-	Billing    *billing.Service
-	Social     *social.Service
-	Account    *account.Service
+	Auth        *auth.Service
+	Quota       *quota.Service
+	Jobs        *job.Runner
+	Media       *media.Service
+	Thumbnails  *thumbnail.Service
+	Brand       *brand.Service
+	Grades      *grade.Service
+	Comparisons *comparison.Service
+	Analytics   *analytics.Service
+	Billing     *billing.Service
+	Social      *social.Service
+	Account     *account.Service
 }
 
 // Dependencies are what the router needs.
@@ -49,7 +55,6 @@ type Dependencies struct {
 
 type handler struct {
 	Dependencies
-	api.StrictServerInterface
 }
 
 func init() {
@@ -59,7 +64,7 @@ func init() {
 
 // NewRouter returns the handler of every operation in the contract.
 func NewRouter(dependencies Dependencies) (http.Handler, error) {
-	h := &handler{Dependencies: dependencies}
+	h := &handler{dependencies}
 	routes, err := loadRoutes()
 	if err != nil {
 		return nil, err

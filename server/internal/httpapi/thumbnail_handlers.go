@@ -16,13 +16,15 @@ func (h *handler) ListThumbnails(ctx context.Context, request api.ListThumbnails
 	if err != nil {
 		return nil, err
 	}
-	userID := getUser(ctx).ID
 	// The validator has filled in the contract's default limit.
-	page, err := h.Thumbnails.List(ctx, userID, filter, dereference(request.Params.Cursor), *request.Params.Limit)
+	page, err := h.Thumbnails.List(ctx, getUser(ctx).ID, filter, dereference(request.Params.Cursor), *request.Params.Limit)
 	if err != nil {
 		return nil, err
 	}
 	items := convertAll(page.Items, convertThumbnail)
+	if err := h.attachLatestGrades(ctx, items); err != nil {
+		return nil, err
+	}
 	return api.ListThumbnails200JSONResponse{Items: items, NextCursor: omitZero(page.NextCursor), TotalCount: page.TotalCount}, nil
 }
 
@@ -31,7 +33,21 @@ func (h *handler) GetThumbnail(ctx context.Context, request api.GetThumbnailRequ
 	if err != nil {
 		return nil, err
 	}
-	return thumbnailDetailResponse{Thumbnail: convertThumbnail(found), Grades: []api.Grade{}, Comparisons: []api.Comparison{}}, nil
+	grades, err := h.Grades.ListForThumbnail(ctx, found.UserID, found.ID)
+	if err != nil {
+		return nil, err
+	}
+	comparisons, err := h.Comparisons.ListForThumbnail(ctx, found.UserID, found.ID)
+	if err != nil {
+		return nil, err
+	}
+	detail := thumbnailDetailResponse{
+		Thumbnail: convertThumbnail(found), Grades: convertAll(grades, convertGrade), Comparisons: convertAll(comparisons, convertComparison),
+	}
+	if len(grades) > 0 {
+		detail.LatestGrade = createGradeSummary(grades[0].ID, grades[0].Overall)
+	}
+	return detail, nil
 }
 
 func (h *handler) DeleteThumbnail(ctx context.Context, request api.DeleteThumbnailRequestObject) (api.DeleteThumbnailResponseObject, error) {

@@ -2,6 +2,7 @@ package job_test
 
 import (
 	"context"
+	"log/slog"
 	"net/http"
 	"testing"
 	"time"
@@ -12,6 +13,7 @@ import (
 
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/config"
+	"thumbstamp/server/internal/job"
 	"thumbstamp/server/internal/plan"
 	"thumbstamp/server/internal/user"
 	"thumbstamp/server/test/apitest"
@@ -104,7 +106,10 @@ func TestRequestCompletesWhenItsEventsAreLost(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
 	server.StartPeer(apitest.WithRole(config.RoleWorker))
-	require.NoError(t, server.Jobs.Events.Close())
+	silentBroker, err := job.NewBroker(t.Context(), server.Redis, server.Config.RedisPrefix+":unused", slog.Default())
+	require.NoError(t, err)
+	defer silentBroker.Close()
+	server.Jobs.Events = silentBroker
 
 	server.CreateUser(plan.Starter).PostGeneration().RequireStatus(http.StatusCreated)
 }
