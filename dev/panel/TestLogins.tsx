@@ -19,9 +19,9 @@ export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactEle
   const device = useDevice();
   const login = useMutation({
     mutationFn: async (email: string) => {
-      const session = await createTestSession(email);
+      const token = await createTestSession(email);
       if (getSessionToken() !== null) await signOut();
-      await startSession(device, session);
+      await startSession(device, token);
     },
     onSuccess: onSignedIn,
   });

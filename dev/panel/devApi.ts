@@ -1,5 +1,4 @@
 import { getApiUrl } from '@/api/client';
-import type { Session } from '@/api/types';
 
 export type AIMode = 'ok' | 'refusal' | 'timeout' | 'error';
 
@@ -13,8 +12,9 @@ async function requestDevRoute(method: string, path: string, body?: object): Pro
   return response;
 }
 
-export async function createTestSession(email: string): Promise<Session> {
-  return (await requestDevRoute('POST', 'session', { email })).json();
+export async function createTestSession(email: string): Promise<string> {
+  const response = await requestDevRoute('POST', 'session', { email });
+  return (await response.json()).token;
 }
 
 export async function getLastCode(email: string): Promise<string> {
@@ -23,7 +23,8 @@ export async function getLastCode(email: string): Promise<string> {
 }
 
 export async function getAIMode(): Promise<AIMode> {
-  return (await (await requestDevRoute('GET', 'ai')).json()).mode;
+  const response = await requestDevRoute('GET', 'ai');
+  return (await response.json()).mode;
 }
 
 export async function setAIMode(mode: AIMode): Promise<void> {

@@ -101,7 +101,7 @@ test('settings loading and failed', async ({ page }) => {
   await signUp(page);
   await page.route(/\/(me|usage)$/, () => undefined);
   await page.goto('/settings');
-  await expect(page.getByRole('progressbar', { name: 'Loading your plan' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading your account' })).toBeVisible();
   await captureScreen(page, 'settings-loading');
 
   await page.route(/\/(me|usage)$/, (route) => route.abort());

@@ -1,11 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { meQuery } from '@/api/account';
 import { requestAccountDeletion, revokeSession } from '@/api/auth';
-import { queryClient } from '@/api/queryClient';
 import { clearQueryCache, startQueryPersistence } from '@/api/queryPersistence';
 import { endSession, setSessionToken } from '@/api/session';
-import type { Session } from '@/api/types';
 import type { Device } from '@/device';
 
 /** Resumes the stored session and its cached data without a request, so that it works offline. */
@@ -17,11 +14,10 @@ export async function restoreSession(device: Device): Promise<void> {
 }
 
 /** Stores a new session. The device is cleared first, so its data always belongs to its token. */
-export async function startSession(device: Device, { token, user }: Session): Promise<void> {
+export async function startSession(device: Device, token: string): Promise<void> {
   await clearAccountData(device);
   await device.writeToken(token);
   await startQueryPersistence();
-  queryClient.setQueryData(meQuery.queryKey, user);
   setSessionToken(token);
 }
 

@@ -24,11 +24,11 @@ export async function signInWithProvider(device: Device, providerId: string): Pr
     throw new Error(`authorization with provider ${providerId} failed`, { cause: result });
   }
 
-  const session = await completeSocialSignIn({
+  const { token } = await completeSocialSignIn({
     state: request.state,
     code: result.params.code,
     codeVerifier: request.codeVerifier,
     nonce: config.extraParams.nonce ?? '',
   });
-  await startSession(device, session);
+  await startSession(device, token);
 }

@@ -20,7 +20,10 @@ export function CodeEntry({ email }: { email: string }): ReactElement {
   const isOnline = useIsOnline();
   const [code, setCode] = useState('');
   const verification = useMutation({
-    mutationFn: async (value: string) => startSession(device, await verifySignInCode(email, value)),
+    mutationFn: async (value: string) => {
+      const { token } = await verifySignInCode(email, value);
+      await startSession(device, token);
+    },
     onSuccess: () => playHaptic('success'),
     onError: (error) => {
       playHaptic('error');

@@ -2,15 +2,11 @@ import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMe } from '@/api/account';
-import { Card, QueryFallback, Skeleton, SkeletonGroup, Text } from '@/components/ui';
+import type { User } from '@/api/types';
+import { Card, Text } from '@/components/ui';
 import { colors, radii, sizes, spacing } from '@/theme';
 
-export function AccountCard(): ReactElement {
-  const query = useMe();
-  if (!query.data) return <QueryFallback query={query} skeleton={<AccountSkeleton />} />;
-
-  const { email, createdAt } = query.data;
+export function AccountCard({ user: { email, createdAt } }: { user: User }): ReactElement {
   return (
     <Card accessible style={styles.card}>
       <View aria-hidden style={styles.avatar}>
@@ -25,17 +21,6 @@ export function AccountCard(): ReactElement {
         </Text>
       </View>
     </Card>
-  );
-}
-
-function AccountSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup label="Loading your account">
-      <Card style={styles.card}>
-        <Skeleton width={sizes.control} height={sizes.control} radius={radii.pill} />
-        <Skeleton width="60%" height={spacing.lg} />
-      </Card>
-    </SkeletonGroup>
   );
 }
 

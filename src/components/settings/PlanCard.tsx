@@ -2,53 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useUsage } from '@/api/account';
 import { useBilling, useOpenBillingPortal } from '@/api/billing';
 import { useConfig } from '@/api/config';
 import { describeError } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Usage } from '@/api/types';
-import {
-  Card,
-  Divider,
-  ListRow,
-  QueryFallback,
-  SectionHeader,
-  showToast,
-  Skeleton,
-  SkeletonGroup,
-  Text,
-} from '@/components/ui';
-import { radii, spacing } from '@/theme';
+import { Card, Divider, ListRow, showToast, Text } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import { describeRenewal } from './describeRenewal';
 
-const CARD_HEIGHT = 204;
 const ALLOWANCES = ['generations', 'gradings', 'comparisons'] as const;
 
-export function PlanSection(): ReactElement {
-  const query = useUsage();
-
-  return (
-    <View style={styles.section}>
-      <SectionHeader title="Your plan" />
-      {query.data ? (
-        <PlanCard usage={query.data} />
-      ) : (
-        <QueryFallback
-          query={query}
-          skeleton={
-            <SkeletonGroup label="Loading your plan">
-              <Skeleton height={CARD_HEIGHT} radius={radii.card} />
-            </SkeletonGroup>
-          }
-        />
-      )}
-    </View>
-  );
-}
-
-function PlanCard({ usage }: { usage: Usage }): ReactElement {
+export function PlanCard({ usage }: { usage: Usage }): ReactElement {
   const billing = useBilling();
   const subscription = billing.data?.subscription;
   const planName = useConfig().data?.plans.find((plan) => plan.id === usage.plan)?.name;
@@ -67,6 +33,9 @@ function PlanCard({ usage }: { usage: Usage }): ReactElement {
           {describeRenewal(usage, subscription)}
         </Text>
       </View>
+      <Text variant="caption" color="textSecondary">
+        Included each month
+      </Text>
       <View style={styles.allowances}>
         {ALLOWANCES.map((name) => (
           <View key={name} accessible style={styles.allowance}>
@@ -117,7 +86,6 @@ function ManageSubscriptionRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
   card: { paddingBottom: spacing.xs },
   summary: {
     flexDirection: 'row',
@@ -130,7 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
   allowance: { flexGrow: 1 },
