@@ -24,6 +24,8 @@ const (
 	legibleSizeRatio = 7.0 / 168
 	// maxColorShiftPercent is how much white or black a text color may take on before the text is outlined instead.
 	maxColorShiftPercent = 22
+	// maxInvertedShiftPercent is that limit for the accent once the text has switched between light and dark.
+	maxInvertedShiftPercent = 60
 )
 
 var shadowColor = color.NRGBA{A: 120}
@@ -95,7 +97,8 @@ func (h headline) createShadow(masks ...*image.Alpha) *image.Alpha {
 
 func (h headline) draw(canvas raster.Canvas) {
 	colors, isOutlined := h.ensureContrast(canvas)
-	if h.shadow != nil {
+	// A shadow directly behind dark text would lower its contrast.
+	if h.shadow != nil && (isOutlined || isLight(colors.text)) {
 		canvas.DrawMask(h.shadow, shadowColor)
 	}
 	if isOutlined {
@@ -109,7 +112,7 @@ func (h headline) draw(canvas raster.Canvas) {
 }
 
 // ensureContrast returns colors that reach minContrast, by the least visible remedy that works: a soft scrim, which
-// it draws, then slightly lighter or darker fills, and last an outline.
+// it draws, then slightly lighter or darker fills, then inverted fills, and last an outline.
 func (h headline) ensureContrast(canvas raster.Canvas) (colors palette, isOutlined bool) {
 	if h.treatment.hasOutline {
 		return h.treatment.palette, true
@@ -125,7 +128,11 @@ func (h headline) ensureContrast(canvas raster.Canvas) (colors palette, isOutlin
 	}
 
 	text, isTextReadable := adjustForContrast(h.treatment.text, textBackdrop, maxColorShiftPercent)
-	accent, isAccentReadable := adjustForContrast(h.treatment.accent, accentBackdrop, maxColorShiftPercent)
+	accentShiftPercent := maxColorShiftPercent
+	if !isTextReadable && hasContrast(h.treatment.outline, textBackdrop) {
+		text, isTextReadable, accentShiftPercent = h.treatment.outline, true, maxInvertedShiftPercent
+	}
+	accent, isAccentReadable := adjustForContrast(h.treatment.accent, accentBackdrop, accentShiftPercent)
 	if isTextReadable && isAccentReadable {
 		return palette{text: text, accent: accent}, false
 	}

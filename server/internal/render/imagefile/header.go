@@ -8,6 +8,7 @@ import (
 	"image"
 	"image/png"
 	"io"
+	"strings"
 
 	"github.com/gabriel-vasile/mimetype"
 	"github.com/kovidgoyal/imaging/jpeg"
@@ -17,7 +18,7 @@ import (
 // maxSideLength is the largest side of a JPEG. It bounds the resampler's tables for a very thin PNG or WebP.
 const maxSideLength = 65535
 
-// Format is a supported file format, as its media type.
+// Format is a file format, as its media type.
 type Format string
 
 // The supported formats.
@@ -26,6 +27,14 @@ const (
 	PNG  Format = "image/png"
 	WebP Format = "image/webp"
 )
+
+// String returns an image format's usual name, such as JPEG, and any other format's media type.
+func (f Format) String() string {
+	if name, isImage := strings.CutPrefix(string(f), "image/"); isImage {
+		return strings.ToUpper(name)
+	}
+	return string(f)
+}
 
 type codec struct {
 	decodeConfig func(io.Reader) (image.Config, error)
@@ -71,7 +80,7 @@ func ReadHeader(file io.Reader) (Header, error) {
 			return Header{format, config.Width, config.Height}, nil
 		}
 	}
-	return Header{}, fmt.Errorf("file format %s is not supported; expected JPEG, PNG or WebP", detected)
+	return Header{}, fmt.Errorf("file format %s is not supported; expected JPEG, PNG or WebP", Format(detected.String()))
 }
 
 // CheckSize returns an error when the image has more than maxPixelCount pixels, or a side that is too long.

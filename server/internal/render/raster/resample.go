@@ -12,6 +12,9 @@ const (
 	weightBits = 11
 	// tapGroupSize is the number of taps that the inner loops handle per iteration.
 	tapGroupSize = 4
+	// maxInterpolatedStep is the largest reduction that shows no aliasing without a widened filter, which has twice
+	// the tap groups.
+	maxInterpolatedStep = 1.25
 )
 
 // plane is one 8-bit channel of an image.
@@ -41,7 +44,10 @@ type tapGroup struct {
 // calculateTaps returns the same number of tap groups for each destination sample along one axis. Taps beyond the
 // source's edges have zero weight.
 func calculateTaps(destinationLength, sourceLength int, offset, step float64, filter imaging.ResampleFilter) []tapGroup {
-	scale := max(step, 1)
+	scale := 1.0
+	if step > maxInterpolatedStep {
+		scale = step
+	}
 	radius := filter.Support * scale
 	groupCount := int(math.Ceil(2 * radius / tapGroupSize))
 	weights := make([]float64, groupCount*tapGroupSize)

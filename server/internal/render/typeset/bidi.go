@@ -13,12 +13,12 @@ func (p *paragraph) resolveBidiLevels() {
 	var letterCount, rightToLeftCount int
 	for _, character := range p.runes {
 		properties, _ := bidi.LookupRune(character)
-		class := properties.Class()
-		if class == bidi.R || class == bidi.AL {
+		switch properties.Class() {
+		case bidi.R, bidi.AL:
 			p.isRightToLeft = p.isRightToLeft || letterCount == 0
 			rightToLeftCount++
 			letterCount++
-		} else if class == bidi.L {
+		case bidi.L:
 			letterCount++
 		}
 	}

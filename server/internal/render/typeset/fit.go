@@ -10,6 +10,9 @@ const (
 	// Each line above preferredLineCount, up to maxDiscountedLines of them, discounts an arrangement's score.
 	preferredLineCount = 2
 	maxDiscountedLines = 2
+	// An arrangement with discounted lines is discounted again when one has less than orphanWidthRatio of its width.
+	orphanWidthRatio = 0.35
+	orphanFactor     = 0.8
 
 	// Line spacing, in ems: the least gap between a baseline and the capitals below it, and between any two lines' ink.
 	capitalGap = 0.25
@@ -118,10 +121,19 @@ func (f fitter) arrange(lines []span, policy breakPolicy) arrangement {
 		float64(area.Dy())/(result.ink.Bottom-result.ink.Top+margins),
 		f.options.MaxCapHeight/f.capHeight,
 	)
-	// Below the legible size, only the size counts.
-	preference := math.Pow(policy.extraLineFactor, float64(min(max(len(lines)-preferredLineCount, 0), maxDiscountedLines)))
-	result.score = policy.scoreFactor * max(result.fontSize*preference, min(result.fontSize, f.options.LegibleFontSize))
+	result.score = f.calculateScore(result, policy)
 	return result
+}
+
+// calculateScore prefers few lines without an orphan. Up to the legible size, only the font size counts.
+func (f fitter) calculateScore(candidate arrangement, policy breakPolicy) float64 {
+	discountedLineCount := min(max(len(candidate.lines)-preferredLineCount, 0), maxDiscountedLines)
+	discountedSize := candidate.fontSize * math.Pow(policy.extraLineFactor, float64(discountedLineCount))
+	isOrphan := func(line shapedLine) bool { return line.ink.getWidth() < orphanWidthRatio*candidate.ink.getWidth() }
+	if discountedLineCount > 0 && slices.ContainsFunc(candidate.lines, isOrphan) {
+		discountedSize *= orphanFactor
+	}
+	return policy.scoreFactor * max(discountedSize, min(candidate.fontSize, f.options.LegibleFontSize))
 }
 
 // findAccentStart returns the first grapheme of the last line that has a letter or digit. When that is the first
