@@ -80,7 +80,10 @@ func (s *Service) attemptCheckout(ctx context.Context, buyer user.User, planID p
 	if latest.current != nil {
 		return s.openPortal(ctx, owner, s.selectFlow(latest, planID, links), links)
 	}
-	for _, subscriptionRef := range latest.inactiveRefs {
+	if latest.isPaymentPending {
+		return "", apperror.New(apperror.Conflict, "the payment of an earlier checkout is not yet confirmed")
+	}
+	for _, subscriptionRef := range latest.suspendedRefs {
 		if err := s.client.cancelSubscription(ctx, subscriptionRef); err != nil {
 			return "", wrapProviderError(err)
 		}

@@ -15,6 +15,7 @@ import (
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/applink"
+	"thumbstamp/server/internal/ratelimit"
 )
 
 // Dependencies are what a Service needs.
@@ -23,6 +24,7 @@ type Dependencies struct {
 	PublicURL  string
 	ReturnURLs applink.Allowlist
 	DB         *gorm.DB
+	Limiter    *ratelimit.Limiter
 	Logger     *slog.Logger
 	Now        func() time.Time
 }

@@ -50,8 +50,10 @@ type snapshot struct {
 	current         *Subscription
 	currentItemRef  string
 	isInvoiceUnpaid bool
-	// inactiveRefs are subscriptions that grant nothing, but that a payment could still activate.
-	inactiveRefs []string
+	// suspendedRefs are subscriptions that grant nothing, but that a payment could reactivate.
+	suspendedRefs []string
+	// isPaymentPending means that a new subscription's first payment is not yet confirmed.
+	isPaymentPending bool
 }
 
 var statusByRemoteStatus = map[string]Status{
@@ -65,11 +67,14 @@ var statusByRemoteStatus = map[string]Status{
 func (c Config) buildSnapshot(userID uuid.UUID, remotes []remoteSubscription) (snapshot, error) {
 	var result snapshot
 	for _, remote := range remotes {
+		switch remote.Status {
+		case "incomplete":
+			result.isPaymentPending = true
+		case "unpaid", "paused":
+			result.suspendedRefs = append(result.suspendedRefs, remote.ID)
+		}
 		status, grantsPlan := statusByRemoteStatus[remote.Status]
 		if !grantsPlan {
-			if remote.Status != "incomplete_expired" {
-				result.inactiveRefs = append(result.inactiveRefs, remote.ID)
-			}
 			continue
 		}
 		item, planID, err := c.findPlanItem(remote)

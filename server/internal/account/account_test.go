@@ -1,0 +1,206 @@
+package account_test
+
+import (
+	"context"
+	"image/color"
+	"net/http"
+	"strings"
+	"sync/atomic"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"thumbstamp/server/api"
+	"thumbstamp/server/internal/app"
+	"thumbstamp/server/internal/config"
+	"thumbstamp/server/internal/imagestore"
+	"thumbstamp/server/internal/plan"
+	"thumbstamp/server/test/apitest"
+	"thumbstamp/server/test/fake"
+)
+
+func deleteAccount(client *apitest.Client) {
+	client.Delete("/account").RequireStatus(http.StatusNoContent)
+}
+
+func uploadImage(t *testing.T, client *apitest.Client, fill color.Color) api.Thumbnail {
+	t.Helper()
+	return client.Upload(apitest.EncodePNG(t, 64, 36, fill), "youtube")
+}
+
+// createUserWithEveryRecord returns a user who has used every feature that stores something.
+func createUserWithEveryRecord(t *testing.T, server *apitest.Server) *apitest.Client {
+	t.Helper()
+	client := server.CreateUser(plan.Starter)
+	client.Subscribe(plan.Pro)
+	client.SignInSocially("apple", client.User.Email).RequireStatus(http.StatusOK)
+	client.Post("/auth/code", map[string]any{"email": client.User.Email}).RequireStatus(http.StatusNoContent)
+	client.Post("/profiles", map[string]any{
+		"name": "Channel", "colors": []string{"#FF8800"}, "fonts": []string{"anton"}, "mood": "calm", "composition": "centered",
+	}).RequireStatus(http.StatusCreated)
+	client.PostFile("/elements", apitest.EncodePNG(t, 32, 32, color.Black),
+		map[string]string{"name": "Logo", "kind": "logo", "defaultOn": "true"}).RequireStatus(http.StatusCreated)
+	client.Generate(apitest.NewGenerateRequest())
+	client.Post("/comparisons", map[string]any{
+		"thumbAId": uploadImage(t, client, color.White).ID, "thumbBId": uploadImage(t, client, color.Black).ID, "platform": "youtube",
+	}).RequireStatus(http.StatusCreated)
+	server.AI.SetMode(fake.AIModeRefusal)
+	client.Post("/thumbnails/generate", apitest.NewGenerateRequest()).RequireStatus(http.StatusUnprocessableEntity)
+	return client
+}
+
+func TestErasureLeavesNoRowFileOrRedisKey(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	client := createUserWithEveryRecord(t, server)
+	// A table that this user does not fill would be missing from the proof.
+	transientTables := []string{"reservations", "account_erasures"}
+	require.ElementsMatch(t, listTables(t, server), append(listNonEmptyTables(t, server), transientTables...))
+	require.Regexp(t, `table .*file .*redis `, strings.Join(listReferences(t, server, client.User), " "))
+
+	deleteAccount(client)
+	require.NoError(t, runFinalErasure(t, server))
+
+	assert.Empty(t, listReferences(t, server, client.User))
+	assert.Empty(t, listNonEmptyTables(t, server))
+}
+
+func TestDeletionEndsEverySessionAtOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	client, secondDevice := server.CreateUser(plan.Starter), server.NewClient()
+	secondDevice.Token = apitest.Decode[api.Session](client.SignInSocially("google", client.User.Email), http.StatusOK).Token
+
+	deleteAccount(client)
+
+	client.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+	secondDevice.Get("/me").RequireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestErasureStartsWithoutWaitingForTheSchedule(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	client := server.CreateUser(plan.Starter)
+	client.Subscribe(plan.Pro)
+	uploadImage(t, client, color.White)
+
+	deleteAccount(client)
+
+	apitest.WaitUntil(t, "the queue has processed a task", func() bool { return len(listRedisKeys(t, server, "}:processed")) > 0 })
+	assert.Empty(t, server.Hosted.Checkout.ListSubscriptions())
+	assert.Empty(t, server.ListFiles())
+}
+
+func TestErasureKeepsOtherUsersData(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	client, otherClient := server.CreateUser(plan.Starter), server.CreateUser(plan.Starter)
+	otherClient.Subscribe(plan.Pro)
+	uploadImage(t, otherClient, color.White)
+	expected := listReferences(t, server, otherClient.User)
+
+	deleteAccount(client)
+	require.NoError(t, server.Account.ErasePending(t.Context()))
+
+	assert.ElementsMatch(t, expected, listReferences(t, server, otherClient.User))
+	assert.Len(t, server.Hosted.Checkout.ListSubscriptions(), 1)
+}
+
+func TestErasureExpiresAnOpenCheckout(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	client := server.CreateUser(plan.Starter)
+	pageURL := client.CreateCheckout(plan.Pro)
+
+	deleteAccount(client)
+	require.NoError(t, server.Account.ErasePending(t.Context()))
+
+	client.SubmitAction(pageURL, "pay").RequireStatus(http.StatusGone)
+}
+
+func TestErasureCancelsTheSubscriptionAfterAProviderOutage(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	client := server.CreateUser(plan.Starter)
+	client.Subscribe(plan.Pro)
+	uploadImage(t, client, color.White)
+	server.Hosted.Checkout.SetUnavailable(true)
+	deleteAccount(client)
+	require.Error(t, runFinalErasure(t, server))
+	require.Equal(t, []string{"table account_erasures"}, listReferences(t, server, client.User))
+
+	server.Hosted.Checkout.SetUnavailable(false)
+	require.NoError(t, server.Account.ErasePending(t.Context()))
+
+	assert.Empty(t, server.Hosted.Checkout.ListSubscriptions())
+	assert.Zero(t, server.Hosted.Checkout.CountCustomers())
+	assert.Empty(t, listReferences(t, server, client.User))
+}
+
+func TestErasureRevokesTheAppleGrantAfterAProviderOutage(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	client := server.CreateUser(plan.Starter)
+	client.SignInSocially("apple", client.User.Email).RequireStatus(http.StatusOK)
+	server.Hosted.Apple.SetUnavailable(true)
+	deleteAccount(client)
+	require.Error(t, runFinalErasure(t, server))
+
+	server.Hosted.Apple.SetUnavailable(false)
+	require.NoError(t, server.Account.ErasePending(t.Context()))
+
+	assert.Zero(t, server.Hosted.Apple.CountRefreshTokens())
+}
+
+func TestSigningUpAgainDuringTheErasureCreatesASeparateAccount(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	client := server.CreateUser(plan.Pro)
+	deleteAccount(client)
+	client.Post("/auth/code", map[string]any{"email": client.User.Email}).RequireStatus(http.StatusNoContent)
+	require.NoError(t, server.Account.ErasePending(t.Context()))
+
+	response := client.Post("/auth/verify", map[string]any{"email": client.User.Email, "code": server.Mail.LastCode(client.User.Email)})
+
+	actual := apitest.Decode[api.Session](response, http.StatusOK).User
+	assert.NotEqual(t, client.User.ID, actual.ID)
+	assert.EqualValues(t, plan.Starter, actual.Plan)
+}
+
+// delayedStore holds writes until released, and ignores single deletions as if the worker then crashed.
+type delayedStore struct {
+	imagestore.Store
+	isWriting atomic.Bool
+	released  chan struct{}
+}
+
+func (s *delayedStore) Put(ctx context.Context, key string, data []byte) error {
+	s.isWriting.Store(true)
+	<-s.released
+	return s.Store.Put(ctx, key, data)
+}
+
+func (s *delayedStore) Delete(context.Context, string) error { return nil }
+
+func TestErasureRemovesFilesThatARunningJobWritesLater(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
+	store := &delayedStore{Store: server.Images, released: make(chan struct{})}
+	worker := server.StartPeer(apitest.WithRole(config.RoleWorker), func(dependencies *app.Dependencies) { dependencies.Images = store })
+	client := server.CreateUser(plan.Starter)
+	responses := make(chan apitest.Response, 1)
+	go func() { responses <- client.Post("/thumbnails/generate", apitest.NewGenerateRequest()) }()
+	apitest.WaitUntil(t, "the job is writing its files", store.isWriting.Load)
+
+	deleteAccount(client)
+	firstPassError := server.Account.ErasePending(t.Context())
+	close(store.released)
+	worker.Stop()
+	require.NoError(t, firstPassError)
+	require.NotEmpty(t, server.ListFiles())
+	require.NoError(t, runFinalErasure(t, server))
+
+	(<-responses).RequireError(http.StatusUnauthorized, "unauthorized")
+	assert.Empty(t, listReferences(t, server, client.User))
+}
