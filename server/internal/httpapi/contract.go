@@ -4,7 +4,9 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
 	"net/http"
+	"net/url"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -69,6 +71,7 @@ func (h *handler) enforceContract(routes map[string]*routers.Route) gin.HandlerF
 			writeError(c, err)
 			return
 		}
+		removeEmptyQueryValues(c.Request.URL)
 		if err := validateRequest(c, route); err != nil {
 			writeRequestError(c, err)
 		}
@@ -86,6 +89,13 @@ func limitBody(c *gin.Context, routeKey string) error {
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, bodyLimit)
 	return nil
+}
+
+// removeEmptyQueryValues makes "?platform=" mean the same as an absent parameter.
+func removeEmptyQueryValues(requestURL *url.URL) {
+	query := requestURL.Query()
+	maps.DeleteFunc(query, func(name string, _ []string) bool { return query.Get(name) == "" })
+	requestURL.RawQuery = query.Encode()
 }
 
 // validateRequest checks parameters and JSON bodies. Other bodies are streamed, so their handlers check them.

@@ -148,3 +148,26 @@ func CountStatuses(requestCount int, send func(index int) Response) map[int]int 
 	}
 	return counts
 }
+
+// PostVersion asks for a version of the thumbnail with another headline.
+func (c *Client) PostVersion(original api.Thumbnail, headline string) Response {
+	return c.Post("/thumbnails/"+original.ID.String()+"/versions", api.VersionRequest{Headline: headline})
+}
+
+// CreateVersion requires PostVersion to succeed.
+func (c *Client) CreateVersion(original api.Thumbnail, headline string) api.Thumbnail {
+	c.t.Helper()
+	return Decode[api.Thumbnail](c.PostVersion(original, headline), http.StatusCreated)
+}
+
+// DeleteThumbnail requires the deletion to succeed.
+func (c *Client) DeleteThumbnail(deleted api.Thumbnail) {
+	c.t.Helper()
+	c.Delete("/thumbnails/" + deleted.ID.String()).RequireStatus(http.StatusNoContent)
+}
+
+// UploadBlank uploads a small white image.
+func (c *Client) UploadBlank(platform string) api.Thumbnail {
+	c.t.Helper()
+	return c.Upload(EncodePNG(c.t, 32, 18, color.White), platform)
+}
