@@ -57,6 +57,10 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 	if err := dependencies.Config.Validate(); err != nil {
 		return nil, err
 	}
+	// PostgreSQL stores microseconds, and a response must equal a later read of the same row.
+	clock := dependencies.Now
+	dependencies.Now = func() time.Time { return clock().Truncate(time.Microsecond) }
+
 	app := &App{dependencies: dependencies, closed: make(chan struct{})}
 	if err := app.connect(ctx); err != nil {
 		return nil, errors.Join(err, app.Close())

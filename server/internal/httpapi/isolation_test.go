@@ -53,7 +53,7 @@ func TestOnlyListedOperationsArePublic(t *testing.T) {
 // createResources gives the owner one of everything, and returns the IDs by their path's first segment.
 func createResources(owner *apitest.Client) map[string]string {
 	generated, uploaded := owner.Generate(apitest.NewGenerateRequest()), owner.UploadBlank("youtube")
-	request := api.ComparisonRequest{ThumbAID: generated.ID, ThumbBID: uploaded.ID, Platform: "youtube"}
+	request := api.ComparisonRequest{ThumbAId: generated.ID, ThumbBId: uploaded.ID, Platform: "youtube"}
 	comparison := apitest.Decode[api.Comparison](owner.Post("/comparisons", request), http.StatusCreated)
 	return map[string]string{
 		"thumbnails": generated.ID.String(), "images": generated.ImageKey,
