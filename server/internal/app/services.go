@@ -49,7 +49,8 @@ func (a *App) buildServices() (err error) {
 	a.Analytics = analytics.NewService(analytics.Dependencies{DB: a.DB, Now: now})
 
 	a.Billing, err = billing.NewService(billing.Dependencies{
-		Config: a.dependencies.Billing, PublicURL: settings.PublicURL, ReturnURLs: returnURLs, DB: a.DB, Logger: logger, Now: now,
+		Config: a.dependencies.Billing, PublicURL: settings.PublicURL, ReturnURLs: returnURLs,
+		DB: a.DB, Limiter: limiter, Logger: logger, Now: now,
 	})
 	if err != nil {
 		return err

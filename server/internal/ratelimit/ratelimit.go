@@ -24,11 +24,12 @@ type Limit struct {
 
 // The limits. Each name says what its subject is.
 var (
-	CodesPerEmail     = Limit{"codes_per_email", 5, time.Hour}
-	SignInsPerAddress = Limit{"sign_ins_per_ip_address", 200, time.Hour}
-	AIRequestsPerUser = Limit{"ai_requests_per_user", 30, time.Minute}
-	RefusalsPerUser   = Limit{"refused_ai_requests_per_user", 30, day}
-	UploadsPerUser    = Limit{"uploads_per_user", 300, day}
+	CodesPerEmail          = Limit{"codes_per_email", 5, time.Hour}
+	SignInsPerAddress      = Limit{"sign_ins_per_ip_address", 200, time.Hour}
+	AIRequestsPerUser      = Limit{"ai_requests_per_user", 30, time.Minute}
+	RefusalsPerUser        = Limit{"refused_ai_requests_per_user", 30, day}
+	UploadsPerUser         = Limit{"uploads_per_user", 300, day}
+	BillingRequestsPerUser = Limit{"billing_requests_per_user", 120, time.Minute}
 )
 
 // Limiter counts events per limit and subject.
@@ -64,6 +65,7 @@ func (l *Limiter) Check(ctx context.Context, limit Limit, subject string) error 
 func (l *Limiter) DeleteUserKeys(ctx context.Context, userID, email string) error {
 	subjects := map[Limit]string{
 		CodesPerEmail: email, AIRequestsPerUser: userID, RefusalsPerUser: userID, UploadsPerUser: userID,
+		BillingRequestsPerUser: userID,
 	}
 	for limit, subject := range subjects {
 		if err := l.limiter.Reset(ctx, l.buildKey(limit, subject)); err != nil {
