@@ -21,9 +21,11 @@ CREATE TABLE grades (
     rubric_version    integer NOT NULL,
     created_at        timestamptz NOT NULL
 );
-CREATE INDEX grades_thumbnail_index ON grades (thumbnail_id, created_at DESC, sequence_number DESC);
--- Covers the analytics queries, which read all of a user's grades.
-CREATE INDEX grades_user_index ON grades (user_id, created_at, sequence_number) INCLUDE (thumbnail_id, platform, overall);
+CREATE INDEX grades_thumbnail_index ON grades (thumbnail_id);
+-- Analytics reads all of a user's grades in each of these orders, from the index alone.
+CREATE INDEX grades_trend_index ON grades (user_id, created_at, sequence_number) INCLUDE (platform, overall);
+CREATE INDEX grades_history_index ON grades (user_id, thumbnail_id, created_at DESC, sequence_number DESC) INCLUDE (overall);
+-- Finds the best and the worst grade.
 CREATE INDEX grades_ranking_index ON grades (user_id, overall, created_at, sequence_number);
 
 CREATE TABLE comparisons (

@@ -32,7 +32,11 @@ var styleIDByMoodID = map[string]string{
 }
 
 // variations holds the changes for the first, second and later repeats of a request.
-var variations = []struct{ hueDegrees, zoom float64 }{{35, 1.1}, {-40, 1.04}, {75, 1.14}, {-85, 1.08}, {150, 1.02}}
+// Each crop keeps the right edge, where the illustrations have their subject.
+var variations = []struct {
+	hueDegrees, zoom float64
+	anchor           imaging.Anchor
+}{{-35, 1.12, imaging.TopRight}, {18, 1.1, imaging.BottomRight}, {-80, 1.04, imaging.Right}, {-130, 1.14, imaging.BottomRight}}
 
 // CreateBackground returns the illustration for request as a JPEG. A profile's colors and motifs
 // are applied to it, and a repeatCount above zero varies its framing and hue.
@@ -52,7 +56,7 @@ func CreateBackground(request ai.ImageRequest, repeatCount int) ([]byte, error) 
 	}
 	if repeatCount > 0 {
 		variation := variations[(repeatCount-1)%len(variations)]
-		background = rotateHue(cropForZoom(background, variation.zoom), variation.hueDegrees)
+		background = rotateHue(cropForZoom(background, variation.zoom, variation.anchor), variation.hueDegrees)
 	}
 	if len(request.Colors) > 0 {
 		if background, err = applyPalette(background, request.Colors); err != nil {
@@ -81,10 +85,9 @@ func getOrientation(platformID string) string {
 	}
 }
 
-// cropForZoom keeps the right edge, where the illustrations have their subject.
-func cropForZoom(source image.Image, zoom float64) image.Image {
+func cropForZoom(source image.Image, zoom float64, anchor imaging.Anchor) image.Image {
 	size := source.Bounds().Size()
-	return imaging.CropAnchor(source, int(float64(size.X)/zoom), int(float64(size.Y)/zoom), imaging.Right)
+	return imaging.CropAnchor(source, int(float64(size.X)/zoom), int(float64(size.Y)/zoom), anchor)
 }
 
 func rotateHue(source image.Image, degrees float64) image.Image {
@@ -113,7 +116,9 @@ func applyPalette(source image.Image, hexColors []string) (image.Image, error) {
 
 	return imaging.AdjustFunc(source, func(pixel color.NRGBA) color.NRGBA {
 		position := calculateLuma(pixel) / 256 * float64(len(stops)-1)
-		from, to, weight := stops[int(position)], stops[int(position)+1], position-math.Floor(position)
+		from, to := stops[int(position)], stops[int(position)+1]
+		// Blending only the middle of each interval keeps most pixels at an unmixed brand color.
+		weight := normalizeValue(position-math.Floor(position), 0.2, 0.8)
 		mix := func(a, b uint8) uint8 { return clampByte(float64(a)*(1-weight) + float64(b)*weight) }
 		return color.NRGBA{R: mix(from.R, to.R), G: mix(from.G, to.G), B: mix(from.B, to.B), A: 255}
 	}), nil
