@@ -10,6 +10,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"thumbstamp/server/internal/mail"
+	"thumbstamp/server/test/smtptest"
 )
 
 func createSender(t *testing.T, config mail.Config) *mail.SMTPSender {
@@ -21,22 +22,22 @@ func createSender(t *testing.T, config mail.Config) *mail.SMTPSender {
 
 func TestSendSignInCodeAddressesTheEnvelope(t *testing.T) {
 	t.Parallel()
-	config, received := startSMTPServer(t)
+	config, received := smtptest.Start(t)
 
 	require.NoError(t, createSender(t, config).SendSignInCode(t.Context(), "ana@example.com", "042917"))
 
 	actual := <-received
-	assert.Equal(t, "hello@thumbstamp.example", actual.from)
-	assert.Equal(t, "ana@example.com", actual.to)
+	assert.Equal(t, "hello@thumbstamp.example", actual.From)
+	assert.Equal(t, "ana@example.com", actual.To)
 }
 
 func TestSendSignInCodePutsTheCodeInSubjectTextAndHTML(t *testing.T) {
 	t.Parallel()
-	config, received := startSMTPServer(t)
+	config, received := smtptest.Start(t)
 
 	require.NoError(t, createSender(t, config).SendSignInCode(t.Context(), "ana@example.com", "042917"))
 
-	message, err := gomail.EMLToMsgFromReader(bytes.NewReader((<-received).data))
+	message, err := gomail.EMLToMsgFromReader(bytes.NewReader((<-received).Data))
 	require.NoError(t, err)
 	assert.Equal(t, []string{"042917 is your Thumbstamp code"}, message.GetGenHeader(gomail.HeaderSubject))
 	var contentTypes []gomail.ContentType
@@ -51,7 +52,7 @@ func TestSendSignInCodePutsTheCodeInSubjectTextAndHTML(t *testing.T) {
 
 func TestSendSignInCodeSupportsConcurrentCalls(t *testing.T) {
 	t.Parallel()
-	config, received := startSMTPServer(t)
+	config, received := smtptest.Start(t)
 	sender := createSender(t, config)
 
 	var group errgroup.Group
@@ -65,7 +66,7 @@ func TestSendSignInCodeSupportsConcurrentCalls(t *testing.T) {
 
 func TestSendSignInCodeReportsRejectedCredentials(t *testing.T) {
 	t.Parallel()
-	config, _ := startSMTPServer(t)
+	config, _ := smtptest.Start(t)
 	config.Password = "incorrect"
 
 	err := createSender(t, config).SendSignInCode(t.Context(), "ana@example.com", "042917")
@@ -75,9 +76,9 @@ func TestSendSignInCodeReportsRejectedCredentials(t *testing.T) {
 
 func TestSendSignInCodeReportsRejectedRecipientWithoutTheCode(t *testing.T) {
 	t.Parallel()
-	config, _ := startSMTPServer(t)
+	config, _ := smtptest.Start(t)
 
-	err := createSender(t, config).SendSignInCode(t.Context(), rejectedRecipient, "042917")
+	err := createSender(t, config).SendSignInCode(t.Context(), smtptest.RejectedRecipient, "042917")
 
 	require.ErrorContains(t, err, "mailbox unavailable")
 	assert.NotContains(t, err.Error(), "042917")
@@ -85,7 +86,7 @@ func TestSendSignInCodeReportsRejectedRecipientWithoutTheCode(t *testing.T) {
 
 func TestSendSignInCodeRejectsHeadersInTheAddress(t *testing.T) {
 	t.Parallel()
-	config, received := startSMTPServer(t)
+	config, received := smtptest.Start(t)
 
 	err := createSender(t, config).SendSignInCode(t.Context(), "ana@example.com\r\nBcc: ben@example.com", "042917")
 
@@ -95,7 +96,7 @@ func TestSendSignInCodeRejectsHeadersInTheAddress(t *testing.T) {
 
 func TestSendSignInCodeRequiresSTARTTLS(t *testing.T) {
 	t.Parallel()
-	config, received := startSMTPServer(t)
+	config, received := smtptest.Start(t)
 	config.TLSMode = "starttls"
 
 	err := createSender(t, config).SendSignInCode(t.Context(), "ana@example.com", "042917")

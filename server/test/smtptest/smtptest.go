@@ -1,6 +1,8 @@
-package mail_test
+// Package smtptest runs a loopback SMTP server that requires authentication.
+package smtptest
 
 import (
+	"crypto/tls"
 	"io"
 	"net"
 	"testing"
@@ -13,19 +15,22 @@ import (
 )
 
 const (
-	smtpUsername      = "mailer"
-	smtpPassword      = "smtp-password"
-	rejectedRecipient = "unknown@example.com"
+	smtpUsername = "mailer"
+	smtpPassword = "smtp-password"
 )
 
-type envelope struct {
-	from, to string
-	data     []byte
+// RejectedRecipient is the one address that the server refuses.
+const RejectedRecipient = "unknown@example.com"
+
+// Envelope is an accepted message.
+type Envelope struct {
+	From, To string
+	Data     []byte
 }
 
 type smtpSession struct {
-	received        chan<- envelope
-	envelope        envelope
+	received        chan<- Envelope
+	envelope        Envelope
 	isAuthenticated bool
 }
 
@@ -45,20 +50,20 @@ func (s *smtpSession) Mail(from string, _ *smtp.MailOptions) error {
 	if !s.isAuthenticated {
 		return smtp.ErrAuthRequired
 	}
-	s.envelope.from = from
+	s.envelope.From = from
 	return nil
 }
 
 func (s *smtpSession) Rcpt(to string, _ *smtp.RcptOptions) error {
-	if to == rejectedRecipient {
+	if to == RejectedRecipient {
 		return &smtp.SMTPError{Code: 550, Message: "mailbox unavailable"}
 	}
-	s.envelope.to = to
+	s.envelope.To = to
 	return nil
 }
 
 func (s *smtpSession) Data(reader io.Reader) (err error) {
-	s.envelope.data, err = io.ReadAll(reader)
+	s.envelope.Data, err = io.ReadAll(reader)
 	s.received <- s.envelope
 	return err
 }
@@ -66,16 +71,29 @@ func (s *smtpSession) Data(reader io.Reader) (err error) {
 func (s *smtpSession) Reset()        {}
 func (s *smtpSession) Logout() error { return nil }
 
-// startSMTPServer returns the settings of a loopback server without TLS, and the messages that it accepts.
-func startSMTPServer(t *testing.T) (mail.Config, chan envelope) {
+// Start runs a server without TLS until the test ends. It returns its settings and the messages that it accepts.
+func Start(t testing.TB) (mail.Config, <-chan Envelope) {
 	t.Helper()
-	received := make(chan envelope, 32)
+	return StartWithTLS(t, "none", nil)
+}
+
+// StartWithTLS is Start for a value of SMTP_TLS.
+func StartWithTLS(t testing.TB, tlsMode string, tlsConfig *tls.Config) (mail.Config, <-chan Envelope) {
+	t.Helper()
+	received := make(chan Envelope, 32)
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{received: received}, nil
 	}))
-	server.AllowInsecureAuth = true
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	switch tlsMode {
+	case "starttls":
+		server.TLSConfig = tlsConfig
+	case "implicit":
+		listener = tls.NewListener(listener, tlsConfig)
+	default:
+		server.AllowInsecureAuth = true
+	}
 	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { _ = server.Close() })
 
@@ -85,6 +103,6 @@ func startSMTPServer(t *testing.T) (mail.Config, chan envelope) {
 		Username: smtpUsername,
 		Password: smtpPassword,
 		From:     "hello@thumbstamp.example",
-		TLSMode:  "none",
+		TLSMode:  tlsMode,
 	}, received
 }
