@@ -31,14 +31,15 @@ type Option func(dependencies *app.Dependencies)
 // Server is a running application and its fakes.
 type Server struct {
 	*app.App
-	URL    string
-	AI     *fake.AIClient
-	Mail   *fake.MailSender
-	Hosted *fake.HostedProviders
-	Images imagestore.Store
-	Redis  *redis.Client
-	Clock  *Clock
-	Config config.Config
+	URL              string
+	AI               *fake.AIClient
+	Mail             *fake.MailSender
+	Hosted           *fake.HostedProviders
+	Images           imagestore.Store
+	Redis            *redis.Client
+	Clock            *Clock
+	Config           config.Config
+	StorageDirectory string
 	// Stop shuts the server down gracefully. The test's cleanup calls it too.
 	Stop func()
 
@@ -49,9 +50,10 @@ type Server struct {
 // Start runs the API and the worker on an empty database until the test ends.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	images, err := imagestore.NewDiskStore(t.TempDir())
+	directory := t.TempDir()
+	images, err := imagestore.NewDiskStore(directory)
 	require.NoError(t, err)
-	server := Server{t: t, AI: fake.NewAIClient(), Mail: fake.NewMailSender(), Images: images, Clock: &Clock{}}
+	server := Server{t: t, AI: fake.NewAIClient(), Mail: fake.NewMailSender(), Images: images, StorageDirectory: directory, Clock: &Clock{}}
 	server.Config, server.Redis = CreateStorage(t)
 	server.dependencies = app.Dependencies{
 		Config: server.Config, AI: server.AI, Mail: server.Mail, Images: images, Now: server.Clock.Now,
