@@ -94,8 +94,8 @@ CREATE TABLE thumbnails (
     status            text NOT NULL CHECK (status IN ('pending', 'ready', 'failed')),
     created_at        timestamptz NOT NULL
 );
-CREATE INDEX thumbnails_gallery_index ON thumbnails (user_id, status, created_at DESC, id DESC)
-    INCLUDE (platform, style_id, source);
+-- The filter columns are keys, not INCLUDE columns, so that PostgreSQL tests them before it reads the row.
+CREATE INDEX thumbnails_gallery_index ON thumbnails (user_id, status, created_at DESC, id DESC, platform, style_id, source);
 CREATE INDEX thumbnails_background_index ON thumbnails (background_id);
 CREATE INDEX thumbnails_failed_index ON thumbnails (created_at) WHERE status = 'failed';
 
