@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns';
 
-import { API_ORIGIN, captureScreen, createPng, expect, signUp, test } from '../support';
+import { API_ORIGIN, captureScreen, createPng, expect, readBody, signUp, test } from '../support';
 import { getThumbnailCards, populateGallery, selectFilter } from '../support/library';
 
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
@@ -82,6 +83,27 @@ test('analytics', async ({ page, context }) => {
 
   await context.setOffline(true);
   await captureState(page, 'analytics-offline', 'Showing saved scores');
+});
+
+test('analytics with a long history', async ({ page }) => {
+  const account = await signUp(page, 'pro');
+  await populateGallery(account);
+  const analytics = await readBody(account.api.GET('/analytics'));
+  analytics.gradeCount = 360;
+  analytics.trend = Array.from({ length: 120 }, (_, index) => ({
+    createdAt: subDays(new Date(), 120 - index).toISOString(),
+    overall: Math.round(42 + index / 3 + 6 * Math.sin(index / 3) + 3 * Math.sin(index * 2)),
+    gradeCount: 3,
+  }));
+  analytics.advancedMetrics?.monthlyActivity.forEach((month, index) => {
+    month.thumbnailCount = 12 + index * 7;
+    month.gradeCount = 20 + index * 19;
+  });
+  await page.route(`${API_ORIGIN}/analytics?*`, (route) => route.fulfill({ json: analytics }));
+
+  await page.goto('/analytics');
+  await page.getByRole('slider').tap();
+  await captureState(page, 'analytics-long-history', 'Monthly activity', 1800);
 });
 
 test('locked analytics', async ({ page }) => {

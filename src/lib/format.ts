@@ -14,10 +14,14 @@ export function formatRelativeDate(date: DateInput): string {
   return formatDate(date);
 }
 
-/** Formats `date` as "Today, 9:12 AM", with the time in the device's locale. */
+/** Formats the time of `date` in the device's locale: "9:12 AM" or "09:12". */
+export function formatTime(date: DateInput): string {
+  return new Date(date).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+}
+
+/** Formats `date` as "Today, 9:12 AM". */
 export function formatDateTime(date: DateInput): string {
-  const time = new Date(date).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
-  return `${formatRelativeDate(date)}, ${time}`;
+  return `${formatRelativeDate(date)}, ${formatTime(date)}`;
 }
 
 /** Formats `count` with a regular English noun: "1 grade", "2 grades". */

@@ -1,8 +1,8 @@
-import { isToday } from 'date-fns';
+import { isSameDay, isToday } from 'date-fns';
 
 import type { TrendPoint } from '@/api/types';
 
-import { formatCount, formatDate } from './format';
+import { formatCount, formatDate, formatTime } from './format';
 
 const MAX_SCORE = 100;
 const TICK_INTERVAL = 20;
@@ -70,6 +70,15 @@ export function summarizeTrend(trend: readonly TrendPoint[]): string {
   const gradeCount = trend.reduce((sum, point) => sum + point.gradeCount, 0);
   const range = `lowest ${Math.min(...scores)}, highest ${Math.max(...scores)}`;
   return `Score trend of ${formatCount(gradeCount, 'grade')}: from ${scores[0]} to ${scores.at(-1)}, ${range}`;
+}
+
+/** Returns the labels of the time axis's two ends: dates, or times when both fall on one day. */
+export function formatTrendPeriod(trend: readonly TrendPoint[]): string[] {
+  const [first] = trend;
+  const last = trend.at(-1);
+  if (!first || !last) return [];
+  const formatLabel = isSameDay(first.createdAt, last.createdAt) ? formatTime : formatDate;
+  return [formatLabel(first.createdAt), formatLabel(last.createdAt)];
 }
 
 /** Formats a point as "91 · Jan 11", or as "91 average · Jan 11" if it merges several grades. */

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
@@ -8,7 +8,6 @@ import { DetailSkeleton } from '@/components/detail/DetailSkeleton';
 import { ThumbnailActions } from '@/components/detail/ThumbnailActions';
 import { ThumbnailHistory } from '@/components/detail/ThumbnailHistory';
 import { ThumbnailOverview } from '@/components/detail/ThumbnailOverview';
-import { RemoveWatermarkRow } from '@/components/result/RemoveWatermarkRow';
 import { getThumbnailTitle } from '@/components/thumbnail';
 import { QueryFallback, RefreshErrorNotice, Screen } from '@/components/ui';
 
@@ -36,10 +35,6 @@ export default function ThumbnailDetailScreen(): ReactElement {
       <RefreshErrorNotice query={query} />
       <ThumbnailOverview thumbnail={thumbnail} />
       <ThumbnailActions thumbnail={thumbnail} />
-      <RemoveWatermarkRow
-        thumbnail={thumbnail}
-        onRemoved={(version) => router.replace(`/thumbnail/${version.id}`)}
-      />
       <ThumbnailHistory thumbnail={thumbnail} isPartial={query.isPlaceholderData} />
     </Screen>
   );

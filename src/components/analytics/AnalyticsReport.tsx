@@ -7,7 +7,7 @@ import { EmptyState, FadeIn, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { AdvancedSections } from './AdvancedSections';
-import { FirstGradeCard } from './FirstGradeCard';
+import { FirstGradeSummary } from './FirstGradeSummary';
 import { LockedSections } from './LockedSections';
 import { RankedGrades } from './RankedGrades';
 import { TrendCard } from './TrendCard';
@@ -31,7 +31,7 @@ export function AnalyticsReport({ analytics }: { analytics: Analytics }): ReactE
   return (
     <FadeIn style={styles.report}>
       {gradeCount === 1 ? (
-        <FirstGradeCard grade={bestGrade} />
+        <FirstGradeSummary grade={bestGrade} />
       ) : (
         <>
           <TrendCard trend={trend} />

@@ -4,11 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { TrendPoint } from '@/api/types';
 import { Text } from '@/components/ui';
-import { formatDate } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 import {
   calculateTrendLayout,
   findNearestIndex,
+  formatTrendPeriod,
   formatTrendPoint,
   summarizeTrend,
 } from '@/lib/trend';
@@ -84,13 +84,11 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
           )}
         </View>
         <View style={styles.dateAxis}>
-          {trend
-            .filter((_, index) => index === 0 || index === trend.length - 1)
-            .map((point, index) => (
-              <Text key={index} variant="caption" color="textSecondary">
-                {formatDate(point.createdAt)}
-              </Text>
-            ))}
+          {formatTrendPeriod(trend).map((label, index) => (
+            <Text key={index} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          ))}
         </View>
       </View>
     </GestureDetector>

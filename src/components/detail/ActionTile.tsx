@@ -30,7 +30,7 @@ export function ActionTile({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.tile, disabled && styles.disabled]}
+      style={styles.tile}
     >
       <View style={styles.icon}>
         {loading ? (
@@ -58,6 +58,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  disabled: { backgroundColor: colors.track },
   icon: { height: ICON_SIZE + spacing.xs, justifyContent: 'center' },
 });

@@ -38,7 +38,7 @@ export function DeleteThumbnailButton({ thumbnailId }: { thumbnailId: string }):
       <ConfirmDialog
         visible={isConfirming}
         title="Delete this thumbnail?"
-        message="The image, its grades and its comparisons will be gone for good. Other versions stay in your gallery."
+        message="The image, its grades and its comparisons will be gone for good."
         confirmLabel="Delete"
         cancelLabel="Keep it"
         destructive

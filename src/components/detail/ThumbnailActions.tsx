@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/network';
 import type { Thumbnail } from '@/api/types';
+import { RemoveWatermarkRow } from '@/components/result/RemoveWatermarkRow';
 import { Card, ListRow, Text } from '@/components/ui';
 import { useThumbnailExport } from '@/hooks/useThumbnailExport';
 import { spacing } from '@/theme';
@@ -57,6 +58,10 @@ export function ThumbnailActions({ thumbnail }: { thumbnail: Thumbnail }): React
           onPress={() => router.push(`/compare?thumbAId=${thumbnail.id}`)}
         />
       </Card>
+      <RemoveWatermarkRow
+        thumbnail={thumbnail}
+        onRemoved={(version) => router.replace(`/thumbnail/${version.id}`)}
+      />
       {isOffline && (
         <Text variant="caption" color="textSecondary" align="center">
           These actions and Delete need a connection.

@@ -19,6 +19,7 @@ interface StoredImageProps {
   animated?: boolean;
   /** When false, the image is decoded at full resolution, for zooming. */
   allowDownscaling?: boolean;
+  blurRadius?: number;
   style?: StyleProp<ViewStyle>;
   onLoad?: () => void;
   onError?: () => void;
@@ -57,6 +58,7 @@ function ImageLayer({
   contentFit = 'cover',
   animated = true,
   allowDownscaling,
+  blurRadius,
   showsFailure,
   onLoad,
   onError,
@@ -80,6 +82,7 @@ function ImageLayer({
       cachePolicy="memory-disk"
       contentFit={contentFit}
       allowDownscaling={allowDownscaling}
+      blurRadius={blurRadius}
       transition={animated && !isMotionReduced ? durations.short : 0}
       onLoad={() => {
         setFailedAttemptId(undefined);

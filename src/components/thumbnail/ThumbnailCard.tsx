@@ -13,7 +13,7 @@ import { StoredImage } from './StoredImage';
 
 export const THUMBNAIL_CARD_PADDING = 6;
 /** Keeps the caption legible under a narrow image of fixed height. */
-const MIN_CARD_WIDTH = 132;
+const MIN_IMAGE_AREA_WIDTH = 120;
 /** An image narrower than this ratio is letterboxed instead of filling the screen's height. */
 const MIN_ASPECT_RATIO = 0.5;
 
@@ -47,11 +47,10 @@ export const ThumbnailCard = memo(function ThumbnailCard({
   const detail = subtitle ?? getPlatformName(thumbnail.platform);
   const gradeLabel = grade ? `grade ${describeLetter(grade.letter)}` : 'not graded';
   const aspectRatio = thumbnail.width / thumbnail.height;
-  const areaStyle = imageHeight
-    ? { height: imageHeight }
-    : { aspectRatio: areaAspectRatio ?? Math.max(aspectRatio, MIN_ASPECT_RATIO) };
-  const width =
-    imageHeight && Math.max(imageHeight * aspectRatio + 2 * THUMBNAIL_CARD_PADDING, MIN_CARD_WIDTH);
+  const minAspectRatio = imageHeight ? MIN_IMAGE_AREA_WIDTH / imageHeight : MIN_ASPECT_RATIO;
+  const areaRatio = areaAspectRatio ?? Math.max(aspectRatio, minAspectRatio);
+  const isLetterboxed = areaRatio !== aspectRatio;
+  const width = imageHeight && imageHeight * areaRatio + 2 * THUMBNAIL_CARD_PADDING;
 
   return (
     <Touchable
@@ -59,11 +58,16 @@ export const ThumbnailCard = memo(function ThumbnailCard({
       onPress={() => onPress(thumbnail)}
       style={[styles.card, { width }, style]}
     >
-      <StoredImage
-        imageKey={thumbnail.previewKey}
-        contentFit="contain"
-        style={[styles.image, areaStyle]}
-      />
+      <View style={[styles.imageArea, { aspectRatio: areaRatio }]}>
+        {isLetterboxed && (
+          <StoredImage imageKey={thumbnail.previewKey} blurRadius={16} style={styles.backdrop} />
+        )}
+        <StoredImage
+          imageKey={thumbnail.previewKey}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <View style={styles.caption}>
         <View style={styles.captionText}>
           <Text variant="captionStrong" numberOfLines={1}>
@@ -86,7 +90,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  image: { width: '100%', borderRadius: radii.image, backgroundColor: colors.track },
+  imageArea: {
+    width: '100%',
+    borderRadius: radii.image,
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
+  // The overhang hides the blur's transparent edge.
+  backdrop: { position: 'absolute', inset: -spacing.xxl, opacity: 0.55 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,7 +27,14 @@ export function Chip({
 }: ChipProps): ReactElement {
   const color = selected ? 'textInverse' : 'text';
   const pill = (
-    <View style={[styles.pill, selected && styles.selected, !onPress && style]}>
+    <View
+      style={[
+        styles.pill,
+        trailingIcon && styles.trailingInset,
+        selected && styles.selected,
+        !onPress && style,
+      ]}
+    >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -64,6 +71,7 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
+  trailingInset: { paddingRight: spacing.sm },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
-import { Fragment, useEffect, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
 import { hideToast, useToastStore, type ToastTone } from '@/stores/toast';
 import { colors, radii, shadows, spacing, type ColorName } from '@/theme';
@@ -19,9 +18,6 @@ const TONES: Record<ToastTone, { icon: IconName; color: ColorName; durationMs: n
   error: { icon: 'alert-circle', color: 'inverseAccent', durationMs: 6000 },
 };
 
-// iOS presents modal screens above the root view, where they would hide the toast.
-const WindowLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
-
 /** Displays the toast from `showToast`. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -36,16 +32,14 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { icon, color } = TONES[toast.tone];
   return (
-    <WindowLayer>
-      <FadeIn key={toast.message} style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <View accessible role="status" style={styles.toast}>
-          <Icon name={icon} color={color} />
-          <Text variant="label" color="textInverse" style={styles.message}>
-            {toast.message}
-          </Text>
-        </View>
-      </FadeIn>
-    </WindowLayer>
+    <FadeIn key={toast.message} style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View accessible role="status" style={styles.toast}>
+        <Icon name={icon} color={color} />
+        <Text variant="label" color="textInverse" style={styles.message}>
+          {toast.message}
+        </Text>
+      </View>
+    </FadeIn>
   );
 }
 
@@ -65,6 +59,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.raised,
   },
