@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import { API_ORIGIN, captureScreen, createPng, expect, readBody, signUp, test } from '../support';
-import { getThumbnailCards, populateGallery, selectFilter } from '../support/library';
+import { getThumbnailCards, populateGallery } from '../support/library';
 
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -34,8 +34,10 @@ test('gallery', async ({ page, context }) => {
   await page.getByRole('radio', { name: 'Podcast' }).click();
   await captureState(page, 'gallery-no-results', 'No matches');
 
-  await selectFilter(page, 'Date', 'Choose dates');
-  await captureState(page, 'gallery-date-sheet', 'Apply dates');
+  await pressButton(page, 'Date');
+  await captureState(page, 'gallery-date-sheet', 'Any time');
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await captureState(page, 'gallery-custom-dates', 'Apply dates');
 });
 
 test('thumbnail detail', async ({ page, context }) => {

@@ -29,7 +29,7 @@ export default function ThumbnailDetailScreen(): ReactElement {
     <Screen
       title={getThumbnailTitle(thumbnail)}
       headerRight={<DeleteThumbnailButton thumbnailId={thumbnail.id} />}
-      offlineMessage="You're offline. Showing the saved copy."
+      offlineMessage="You're offline. Showing a saved copy."
       onRefresh={query.refetch}
     >
       <RefreshErrorNotice query={query} />

@@ -81,5 +81,5 @@ export function AdvancedSections({ metrics }: { metrics: AdvancedMetrics }): Rea
 const styles = StyleSheet.create({
   sections: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  suggestion: { flexGrow: 8, flexBasis: 140 },
+  suggestion: { flexGrow: 8, flexBasis: 120 },
 });

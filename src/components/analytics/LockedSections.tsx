@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   },
   preview: { pointerEvents: 'none' },
   blurTarget: { padding: spacing.sm, backgroundColor: colors.background },
-  prompt: { position: 'absolute', top: 64, left: spacing.xxl, right: spacing.xxl },
+  prompt: { position: 'absolute', top: 96, left: spacing.lg, right: spacing.lg },
 });

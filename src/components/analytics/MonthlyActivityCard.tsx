@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
   month: { flex: 1, gap: spacing.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 2 },
   barColumn: { alignItems: 'center' },
-  count: { fontSize: 11 },
-  bar: { width: 16, borderTopLeftRadius: radii.image, borderTopRightRadius: radii.image },
+  count: { fontSize: 10 },
+  bar: { width: 14, borderTopLeftRadius: radii.image, borderTopRightRadius: radii.image },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeError } from '@/api/errors';
@@ -18,13 +18,14 @@ export function DeleteThumbnailButton({ thumbnailId }: { thumbnailId: string }):
     setIsConfirming(true);
   }
 
-  function handleDeleted(): void {
-    setIsConfirming(false);
+  // An effect runs after the lists have dropped the thumbnail, so it never shows on return.
+  useEffect(() => {
+    if (!deletion.isSuccess) return;
     showToast('Thumbnail deleted');
     // Screens lower in the stack may show this thumbnail's grades, so return to the tabs.
     if (router.canDismiss()) router.dismissAll();
     else router.replace('/gallery');
-  }
+  }, [deletion.isSuccess]);
 
   return (
     <>
@@ -36,7 +37,7 @@ export function DeleteThumbnailButton({ thumbnailId }: { thumbnailId: string }):
         style={styles.button}
       />
       <ConfirmDialog
-        visible={isConfirming}
+        visible={isConfirming && !deletion.isSuccess}
         title="Delete this thumbnail?"
         message="The image, its grades and its comparisons will be gone for good."
         confirmLabel="Delete"
@@ -48,7 +49,7 @@ export function DeleteThumbnailButton({ thumbnailId }: { thumbnailId: string }):
             ? `Couldn't delete it. ${describeError(deletion.error).message}`
             : undefined
         }
-        onConfirm={() => deletion.mutate(thumbnailId, { onSuccess: handleDeleted })}
+        onConfirm={() => deletion.mutate(thumbnailId)}
         onCancel={() => setIsConfirming(false)}
       />
     </>

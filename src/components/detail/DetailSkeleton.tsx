@@ -5,7 +5,7 @@ import { ThumbnailFrame } from '@/components/thumbnail';
 import { Card, Skeleton, SkeletonGroup } from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
-const TAG_WIDTHS = [104, 88, 68];
+const TAG_WIDTHS = [96, 84, 64];
 
 export function DetailSkeleton(): ReactElement {
   return (
@@ -13,7 +13,7 @@ export function DetailSkeleton(): ReactElement {
       <ThumbnailFrame />
       <View style={styles.row}>
         {TAG_WIDTHS.map((width) => (
-          <Skeleton key={width} width={width} height={36} radius={radii.pill} />
+          <Skeleton key={width} width={width} height={32} radius={radii.pill} />
         ))}
       </View>
       <Skeleton height={64} radius={radii.control} />

@@ -53,7 +53,7 @@ export function ThumbnailActions({ thumbnail }: { thumbnail: Thumbnail }): React
         <ListRow
           icon="git-compare-outline"
           title="Compare with…"
-          subtitle="See which of two options is stronger."
+          subtitle="See which one is stronger."
           disabled={isOffline}
           onPress={() => router.push(`/compare?thumbAId=${thumbnail.id}`)}
         />

@@ -21,13 +21,13 @@ interface DateFilterProps {
   onChange: (value: DateRange | undefined) => void;
 }
 
-/** A filter chip that opens a sheet of preset ranges and a custom one. */
+/** A filter chip that opens a sheet of presets, which the custom range's fields replace. */
 export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [draftRange, setDraftRange] = useState<CustomDateRange>();
 
   function openSheet(): void {
-    setDraftRange(isCustomDateRange(value) ? value : undefined);
+    setDraftRange(undefined);
     setIsOpen(true);
   }
 
@@ -38,7 +38,8 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
 
   function startCustomRange(): void {
     const endDate = new Date();
-    setDraftRange(draftRange ?? { startDate: subDays(endDate, DEFAULT_RANGE_DAY_COUNT), endDate });
+    const startDate = subDays(endDate, DEFAULT_RANGE_DAY_COUNT);
+    setDraftRange(isCustomDateRange(value) ? value : { startDate, endDate });
   }
 
   return (
@@ -46,33 +47,32 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
       <FilterChip name="Date" valueLabel={value && formatDateRange(value)} onPress={openSheet} />
       <Sheet
         visible={isOpen}
-        title="Date"
+        title={draftRange ? 'Choose dates' : 'Date'}
         onClose={() => setIsOpen(false)}
         footer={
           draftRange && <Button label="Apply dates" onPress={() => selectRange(draftRange)} />
         }
       >
-        <View role="radiogroup" aria-label="Date">
-          <OptionRow
-            label="Any time"
-            selected={!draftRange && !value}
-            onPress={() => selectRange(undefined)}
-          />
-          {PRESET_DATE_RANGES.map((preset) => (
+        {draftRange ? (
+          <DateRangeFields value={draftRange} onChange={setDraftRange} />
+        ) : (
+          <View role="radiogroup" aria-label="Date">
+            <OptionRow label="Any time" selected={!value} onPress={() => selectRange(undefined)} />
+            {PRESET_DATE_RANGES.map((preset) => (
+              <OptionRow
+                key={preset.label}
+                label={preset.label}
+                selected={value === preset}
+                onPress={() => selectRange(preset)}
+              />
+            ))}
             <OptionRow
-              key={preset.label}
-              label={preset.label}
-              selected={!draftRange && value === preset}
-              onPress={() => selectRange(preset)}
+              label="Choose dates"
+              selected={isCustomDateRange(value)}
+              onPress={startCustomRange}
             />
-          ))}
-          <OptionRow
-            label="Choose dates"
-            selected={draftRange !== undefined}
-            onPress={startCustomRange}
-          />
-        </View>
-        {draftRange && <DateRangeFields value={draftRange} onChange={setDraftRange} />}
+          </View>
+        )}
       </Sheet>
     </>
   );

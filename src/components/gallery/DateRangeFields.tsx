@@ -63,7 +63,7 @@ export function DateRangeFields({ value, onChange }: DateRangeFieldsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, marginTop: spacing.md },
+  container: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   field: {
     flex: 1,

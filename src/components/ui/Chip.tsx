@@ -32,11 +32,16 @@ export function Chip({
         styles.pill,
         trailingIcon && styles.trailingInset,
         selected && styles.selected,
-        !onPress && style,
+        !onPress && [styles.tag, style],
       ]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant={onPress ? 'label' : 'captionStrong'}
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -71,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
+  tag: { minHeight: 32, borderColor: colors.border },
   trailingInset: { paddingRight: spacing.sm },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },

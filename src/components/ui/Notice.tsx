@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   body: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });

@@ -22,6 +22,8 @@ export interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** When false, `children` fill the screen without padding and do their own scrolling. */
   scrollable?: boolean;
+  /** The height below the focused field that stays clear of the keyboard. */
+  keyboardClearance?: number;
   offlineMessage?: string;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -35,6 +37,7 @@ export function Screen({
   footer,
   onRefresh,
   scrollable = true,
+  keyboardClearance = 0,
   offlineMessage = "You're offline.",
   contentStyle,
   children,
@@ -54,7 +57,7 @@ export function Screen({
       )}
       {scrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
+          bottomOffset={(footer ? footerHeight : 0) + keyboardClearance + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           showsVerticalScrollIndicator={false}
