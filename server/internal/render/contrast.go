@@ -75,12 +75,12 @@ func hasContrast(text color.NRGBA, backdrop luminanceRange) bool {
 	return luminance >= minContrast*(backdrop.lightest+0.05) || minContrast*luminance <= backdrop.darkest+0.05
 }
 
-// adjustForContrast mixes the least amount of white or black into text, up to maxPercent, that gives it minContrast
-// against backdrop.
+// adjustForContrast lightens or darkens text by the least amount, up to maxPercent, that gives it minContrast against
+// backdrop.
 func adjustForContrast(text color.NRGBA, backdrop luminanceRange, maxPercent int) (color.NRGBA, bool) {
 	for percent := 0; percent <= maxPercent; percent++ {
-		for _, extreme := range []color.NRGBA{white, black} {
-			if adjusted := mixColors(text, extreme, percent); hasContrast(adjusted, backdrop) {
+		for _, shift := range []int{percent, -percent} {
+			if adjusted := shiftColor(text, shift); hasContrast(adjusted, backdrop) {
 				return adjusted, true
 			}
 		}
@@ -88,7 +88,8 @@ func adjustForContrast(text color.NRGBA, backdrop luminanceRange, maxPercent int
 	return text, false
 }
 
-func mixColors(from, to color.NRGBA, percent int) color.NRGBA {
-	mix := func(start, end uint8) uint8 { return uint8((int(start)*(100-percent) + int(end)*percent) / 100) }
-	return color.NRGBA{R: mix(from.R, to.R), G: mix(from.G, to.G), B: mix(from.B, to.B), A: 255}
+// shiftColor adds percent of the full range to every channel, which keeps more saturation than mixing in black.
+func shiftColor(value color.NRGBA, percent int) color.NRGBA {
+	shift := func(channel uint8) uint8 { return uint8(min(max(int(channel)+255*percent/100, 0), 255)) }
+	return color.NRGBA{R: shift(value.R), G: shift(value.G), B: shift(value.B), A: 255}
 }

@@ -22,8 +22,8 @@ const (
 	maxCapHeightRatio = 0.22
 	// legibleSizeRatio is the font size, as a share of the image's width, that is 7 px in a 168 px feed tile.
 	legibleSizeRatio = 7.0 / 168
-	// maxColorShiftPercent is how much white or black a text color may take on before the text is outlined instead.
-	maxColorShiftPercent = 22
+	// maxColorShiftPercent is how much a text color may be lightened or darkened before the text is outlined instead.
+	maxColorShiftPercent = 16
 	// maxInvertedShiftPercent is that limit for the accent once the text has switched between light and dark.
 	maxInvertedShiftPercent = 60
 )

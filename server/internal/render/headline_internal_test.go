@@ -84,7 +84,7 @@ func TestHeadlineHasContrastInEveryStyleOnEveryPlatformAndBackground(t *testing.
 				return raster.Flatten(imagetest.CreateSolid(2, 2, fill)).Fill(size)
 			}
 			backgrounds := map[string]raster.Canvas{
-				"white": createSolid(white), "black": createSolid(black), "gray": createSolid(mixColors(black, white, 50)),
+				"white": createSolid(white), "black": createSolid(black), "gray": createSolid(shiftColor(black, 50)),
 				"noise": raster.Flatten(imagetest.CreateNoise(size.X, size.Y)), "scene": createScene(size),
 			}
 			for _, style := range catalog.Styles {
@@ -136,7 +136,7 @@ func TestPlainHeadlineIsOutlinedOnlyWhenNothingElseGivesContrast(t *testing.T) {
 	size := image.Pt(platform.Width, platform.Height)
 	prepared := prepareStyledHeadline(t, "This chip changes it", "tech", platform)
 	for _, grayPercent := range []int{0, 50, 100} {
-		canvas := raster.Flatten(imagetest.CreateSolid(2, 2, mixColors(black, white, grayPercent))).Fill(size)
+		canvas := raster.Flatten(imagetest.CreateSolid(2, 2, shiftColor(black, grayPercent))).Fill(size)
 
 		_, isOutlined := prepared.ensureContrast(canvas)
 

@@ -4,6 +4,7 @@ import (
 	"image"
 	"strings"
 	"testing"
+	"unicode"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -191,6 +192,31 @@ func TestLayoutFillsTheAreaUnlessTheSizeIsCapped(t *testing.T) {
 	})
 }
 
+func requireFitOrMissingGlyph(t require.TestingT, text string, options typeset.Options) {
+	block, err := typeset.Layout(text, options)
+	if err != nil {
+		require.ErrorIs(t, err, typeset.ErrMissingGlyph)
+		return
+	}
+	requireInsideArea(t, block, options.Area)
+}
+
+func TestLayoutHandlesMalformedSequencesInEveryScript(t *testing.T) {
+	t.Parallel()
+	createBlock := func(first, last uint16) *unicode.RangeTable {
+		return &unicode.RangeTable{R16: []unicode.Range16{{Lo: first, Hi: last, Stride: 1}}}
+	}
+	blocks := []*unicode.RangeTable{
+		createBlock(0x0300, 0x036F), createBlock(0x0591, 0x05EA), createBlock(0x0600, 0x0669), createBlock(0x0900, 0x097F),
+		unicode.Bengali, unicode.Tamil, unicode.Thai, createBlock(0x1100, 0x11FF), createBlock(0x2000, 0x206F), createBlock(0x3001, 0x30FF),
+	}
+	rapid.Check(t, func(t *rapid.T) {
+		character := rapid.RuneFrom([]rune(" a1(\u200C\u200D\uFE0F\u20E3🏽🇯👩"), rapid.SampledFrom(blocks).Draw(t, "block"))
+
+		requireFitOrMissingGlyph(t, rapid.StringOfN(character, 1, 40, -1).Draw(t, "text"), generateOptions().Draw(t, "options"))
+	})
+}
+
 func FuzzLayout(f *testing.F) {
 	for _, text := range []string{"My first vlog", "رحلتي (2027) abc", "👩🏽‍🍳1️⃣", "क्षत्रिय\nเที่ยว", "Z\u0351\u036B\u0343a", "東京、ごはん"} {
 		f.Add(text, uint8(0), false)
@@ -200,12 +226,6 @@ func FuzzLayout(f *testing.F) {
 		options.Uppercase = uppercase
 		characters := []rune(text)
 
-		block, err := typeset.Layout(string(characters[:min(len(characters), 100)]), options)
-
-		if err != nil {
-			require.ErrorIs(t, err, typeset.ErrMissingGlyph)
-			return
-		}
-		requireInsideArea(t, block, options.Area)
+		requireFitOrMissingGlyph(t, string(characters[:min(len(characters), 100)]), options)
 	})
 }

@@ -66,7 +66,13 @@ type Glyph struct {
 }
 
 // Layout sets text as large as fits in options.Area, in lines of balanced width.
-func Layout(text string, options Options) (Block, error) {
+func Layout(text string, options Options) (block Block, err error) {
+	// The text comes from a user and callers run this on their own goroutines, where a panic would end the process.
+	defer func() {
+		if cause := recover(); cause != nil {
+			block, err = Block{}, fmt.Errorf("lay out text: panic: %v", cause)
+		}
+	}()
 	options.AccentFontID = cmp.Or(options.AccentFontID, options.FontID)
 	styled, err := styleText(text, options)
 	if err != nil || len(styled.graphemes) == 0 {
@@ -74,8 +80,9 @@ func Layout(text string, options Options) (Block, error) {
 	}
 
 	textShaper := shaperPool.Get().(*shaper)
-	defer shaperPool.Put(textShaper)
-	return positionLines(styled, newFitter(textShaper, styled, options).findBestArrangement(), options)
+	fitted := newFitter(textShaper, styled, options).findBestArrangement()
+	shaperPool.Put(textShaper)
+	return positionLines(styled, fitted, options)
 }
 
 func styleText(text string, options Options) (styled styledText, err error) {
