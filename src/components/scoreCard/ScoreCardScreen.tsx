@@ -46,7 +46,14 @@ function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactE
   return (
     <View style={styles.container}>
       {/* The captured copy lies under the screen at one device pixel per exported pixel. */}
-      <View key={attemptIndex} ref={cardRef} collapsable={false} aria-hidden style={styles.capture}>
+      <View
+        key={attemptIndex}
+        ref={cardRef}
+        testID="captured-score-card"
+        collapsable={false}
+        aria-hidden
+        style={styles.capture}
+      >
         <ScoreCard
           {...props}
           width={SCORE_CARD_PIXEL_WIDTH / PixelRatio.get()}
