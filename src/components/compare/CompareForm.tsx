@@ -21,7 +21,7 @@ import { OptionPair } from './OptionPair';
 
 export const COMPARE_TITLE = 'Compare two';
 
-const STEPS = ['Got both images', 'Opening them up', 'Scoring each on its own'] as const;
+const STEPS = ['Got both images', 'Sending them to the AI', 'Scoring each on its own'] as const;
 const SLOT_ASPECT_RATIO = 16 / 9;
 
 export function CompareForm({ initialThumbnail }: { initialThumbnail?: Thumbnail }): ReactElement {
@@ -113,8 +113,8 @@ const styles = StyleSheet.create({
   swap: {
     zIndex: 1,
     alignSelf: 'center',
-    marginTop: -spacing.md,
-    marginBottom: -spacing.xl,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.xxl,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.controlBorder,

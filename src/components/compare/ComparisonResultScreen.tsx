@@ -73,8 +73,20 @@ function ComparisonResult(props: ComparisonResultProps): ReactElement {
           tone="suggestion"
           title={winner === 'tie' ? 'Too close to call' : `Why ${winner} wins`}
           items={comparison.reasons}
-        />
+        >
+          {winner === 'tie' && (
+            <Text variant="caption" color="textSecondary">
+              A gap of 2 points or less counts as a tie.
+            </Text>
+          )}
+        </FeedbackCard>
       </FadeIn>
+      {winner === 'tie' && (
+        <ButtonRow>
+          <SaveButton variant="secondary" label="Save A" thumbnail={thumbA} />
+          <SaveButton variant="secondary" label="Save B" thumbnail={thumbB} />
+        </ButtonRow>
+      )}
       <Text variant="caption" color="textSecondary" align="center">
         Compared for {getPlatformName(gradeA.platform)} · {formatDateTime(comparison.createdAt)}
         {'\n'}Scores are an AI estimate, not real clicks.
@@ -86,11 +98,6 @@ function ComparisonResult(props: ComparisonResultProps): ReactElement {
 function ResultFooter({ comparison, thumbA, thumbB }: ComparisonResultProps): ReactElement {
   const isOnline = useIsOnline();
   const { winner } = comparison;
-  const compareMoreProps = {
-    label: 'Compare more',
-    disabled: !isOnline,
-    onPress: () => router.push('/compare'),
-  };
 
   return (
     <>
@@ -99,20 +106,17 @@ function ResultFooter({ comparison, thumbA, thumbB }: ComparisonResultProps): Re
           Comparing and saving need a connection.
         </Text>
       )}
-      {winner === 'tie' ? (
-        <>
-          <ButtonRow>
-            <SaveButton variant="secondary" label="Save A" thumbnail={thumbA} />
-            <SaveButton variant="secondary" label="Save B" thumbnail={thumbB} />
-          </ButtonRow>
-          <Button {...compareMoreProps} />
-        </>
-      ) : (
-        <ButtonRow>
-          <Button variant="secondary" {...compareMoreProps} />
+      <ButtonRow>
+        <Button
+          variant={winner === 'tie' ? 'primary' : 'secondary'}
+          label="Compare more"
+          disabled={!isOnline}
+          onPress={() => router.push('/compare')}
+        />
+        {winner !== 'tie' && (
           <SaveButton label="Save winner" thumbnail={winner === 'A' ? thumbA : thumbB} />
-        </ButtonRow>
-      )}
+        )}
+      </ButtonRow>
     </>
   );
 }

@@ -27,7 +27,7 @@ export function CriteriaCard({ grade }: { grade: Grade }): ReactElement {
         <Text variant="caption" color="textSecondary">
           {grade.brandNote
             ? `Brand note: “${grade.brandNote}”`
-            : "No brand note, so brand consistency is the image's own consistency."}
+            : "No brand note: scored on the image's own consistency."}
         </Text>
       </View>
       <Divider />

@@ -19,7 +19,7 @@ import { useGradeForm, type GradeFormValues } from './useGradeForm';
 
 export const GRADE_TITLE = 'Grade a thumbnail';
 
-const STEPS = ['Got your image', 'Opening it up', 'Scoring six criteria'] as const;
+const STEPS = ['Got your image', 'Sending it to the AI', 'Scoring six criteria'] as const;
 const EMPTY_SLOT_ASPECT_RATIO = 16 / 9;
 /** A taller image is letterboxed, so that the fields below it stay in view. */
 const MIN_SLOT_ASPECT_RATIO = 3 / 2;

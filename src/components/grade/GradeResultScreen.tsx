@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGrade } from '@/api/grades';
 import { useIsOnline } from '@/api/network';
@@ -51,7 +51,11 @@ export function GradeResultScreen({ id }: { id: string }): ReactElement {
       <ThumbnailFrame
         thumbnail={thumbnail}
         maxHeight={MAX_IMAGE_HEIGHT}
-        badge={<GradeBadge letter={grade.letter} score={grade.overall} size="large" animated />}
+        badge={
+          <View style={thumbnail.height > thumbnail.width && styles.portraitBadge}>
+            <GradeBadge letter={grade.letter} score={grade.overall} size="large" animated />
+          </View>
+        }
       />
       <GradeOverview grade={grade} history={thumbnail.grades} />
       <CriteriaCard grade={grade} />
@@ -143,5 +147,7 @@ function ResultSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  // Moves the badge beside a narrow image instead of covering it.
+  portraitBadge: { transform: [{ translateX: 56 }] },
   actions: { paddingVertical: 0 },
 });

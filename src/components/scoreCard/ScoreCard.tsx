@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getImageSource } from '@/api/images';
@@ -25,6 +25,8 @@ export function ScoreCard({
   width,
   ...imageProps
 }: ScoreCardProps): ReactElement {
+  // A new source object would reload the image in the middle of a capture.
+  const source = useMemo(() => getImageSource(thumbnail.imageKey), [thumbnail.imageKey]);
   const scale = width / BASE_WIDTH;
   const styles = createStyles(scale, getAspectRatio(thumbnail));
 
@@ -34,7 +36,7 @@ export function ScoreCard({
         <View style={styles.frame}>
           <Image
             {...imageProps}
-            source={getImageSource(thumbnail.imageKey)}
+            source={source}
             testID="score-card-image"
             alt=""
             cachePolicy="memory-disk"

@@ -6,6 +6,7 @@ import { colors, radii } from '@/theme';
 export const BASE_WIDTH = 350;
 const CARD_PADDING = 20;
 const FRAME_PADDING = 8;
+const MIN_FRAME_SIDE = 110;
 const MAX_IMAGE_WIDTH = BASE_WIDTH - 2 * (CARD_PADDING + FRAME_PADDING);
 const MAX_IMAGE_HEIGHT = 250;
 /** A narrower frame leaves room beside it, so the badge moves outward and covers less of it. */
@@ -29,6 +30,10 @@ export function createStyles(scale: number, imageAspectRatio: number): ScoreCard
     },
     picture: { alignSelf: 'center' },
     frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: MIN_FRAME_SIDE * scale,
+      minHeight: MIN_FRAME_SIDE * scale,
       padding: FRAME_PADDING * scale,
       borderRadius: radii.frame * scale,
       backgroundColor: colors.surface,

@@ -41,9 +41,14 @@ export function ImageSlot({
         {selection && !isLoading && <SelectionImage selection={selection} />}
         {isLoading && <ActivityIndicator color={colors.accent} />}
         {!selection && !isLoading && (
-          <View style={styles.addIcon}>
-            <Icon name="add" size={26} color="accent" />
-          </View>
+          <>
+            <View style={styles.addIcon}>
+              <Icon name="add" size={26} color="accent" />
+            </View>
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              From Photos or your gallery
+            </Text>
+          </>
         )}
       </View>
       <View style={styles.caption}>
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   emptyArea: {
+    gap: spacing.sm,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.border,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { describeError } from '@/api/errors';
 import { QuotaButton } from '@/components/ai/QuotaButton';
+import { QuotaCaption } from '@/components/ai/QuotaCaption';
 import { Notice, type IconName } from '@/components/ui';
 import type { ImageSlots } from '@/hooks/useImageSlots';
 import type { QuotaName } from '@/lib/quota';
@@ -17,19 +18,21 @@ interface SubmitFooterProps {
 /** The submit button of a form with image slots. After a failed upload it explains and offers Retry. */
 export function SubmitFooter({ slots, onSubmit, ...buttonProps }: SubmitFooterProps): ReactElement {
   const failure = slots.uploadError && describeError(slots.uploadError);
+  const canRetry = failure?.isRetryable === true;
 
   return (
     <>
       {failure && (
         <Notice
           tone="error"
-          title={failure.isRetryable ? "The upload didn't finish" : failure.title}
+          title={canRetry ? "The upload didn't finish" : failure.title}
           message={`${failure.message} Nothing was charged.`}
         />
       )}
+      {canRetry && <QuotaCaption quota={buttonProps.quota} />}
       <QuotaButton
         {...buttonProps}
-        {...(failure?.isRetryable && { label: 'Retry', icon: 'refresh' })}
+        {...(canRetry && { label: 'Retry upload', icon: 'refresh', showCount: false })}
         disabled={slots.selections.includes(undefined)}
         onPress={onSubmit}
       />
