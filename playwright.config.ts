@@ -3,16 +3,15 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+// The headless shell comes first because it uses half the CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
-  const searchPath: string = process.env.PATH ?? '';
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    searchPath
-      .split(path.delimiter)
-      .flatMap((directory) =>
-        ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-      )
-      .find((candidate) => existsSync(candidate));
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   }
