@@ -97,7 +97,7 @@ test('profile form', async ({ page }) => {
   await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: /^Kitchen channel/ }).click();
   await expect(page.getByRole('heading', { name: 'Edit profile' })).toBeVisible();
-  await captureScreen(page, 'profile-edit', { height: 1160 });
+  await captureScreen(page, 'profile-edit', { height: 1040 });
 
   await page.getByRole('button', { name: 'Delete profile' }).click();
   await expect(page.getByText('Delete this profile?')).toBeVisible();

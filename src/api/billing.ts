@@ -10,6 +10,7 @@ import { useDevice } from '@/device';
 
 import { refreshAccount } from './account';
 import { requestApi } from './client';
+import { getErrorCode } from './errors';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Billing, PlanId } from './types';
@@ -43,6 +44,10 @@ export function useOpenCheckout(): UseMutationResult<void, Error, PlanId> {
       const body = { plan, returnUrl: `${device.createReturnUrl(RETURN_ROUTE)}?plan=${plan}` };
       const { url } = await requestApi((api) => api.POST('/billing/checkout', { body }));
       await device.openExternalPage(url);
+    },
+    onError: (error) => {
+      // The server refuses while an earlier payment is being confirmed.
+      if (getErrorCode(error) === 'conflict') void refreshBilling();
     },
   });
 }

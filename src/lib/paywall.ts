@@ -33,7 +33,7 @@ export type PaywallReason = QuotaName | keyof typeof FEATURE_COPY;
 const ZERO_DECIMAL_CURRENCIES = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF VND VUV XAF XOF XPF';
 const THREE_DECIMAL_CURRENCIES = 'BHD JOD KWD OMR TND';
 
-function isQuotaName(value: string | undefined): value is QuotaName {
+export function isQuotaName(value: string | undefined): value is QuotaName {
   return value !== undefined && Object.hasOwn(QUOTA_UNITS, value);
 }
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useOpenBillingPortal, useOpenCheckout } from '@/api/billing';
-import { describeError } from '@/api/errors';
+import { describeError, getErrorCode } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Billing, Plan } from '@/api/types';
 import { Button, FieldError, Text } from '@/components/ui';
 import { navigateBack } from '@/lib/navigateBack';
-import { getLiveSubscription } from '@/lib/paywall';
+import { formatPrice, getLiveSubscription } from '@/lib/paywall';
 import { beginCheckout } from '@/stores/checkout';
 
 interface PaywallFooterProps {
@@ -33,8 +33,8 @@ function selectAction({ billing, selectedPlan }: PaywallFooterProps): FooterActi
     return {
       label: `${subscription ? 'Switch' : 'Subscribe'} to ${selectedPlan.name}`,
       terms: subscription
-        ? "Replaces your current plan. You'll see the cost first."
-        : `Limits are per ${price.interval}. Renews every ${price.interval}; cancel any time.`,
+        ? `${formatPrice(price)}, in place of your current plan.`
+        : `Renews at ${formatPrice(price)} with fresh limits. Cancel any time.`,
       plan: selectedPlan,
     };
   }
@@ -46,6 +46,12 @@ function selectAction({ billing, selectedPlan }: PaywallFooterProps): FooterActi
         plan: selectedPlan,
       }
     : { label: 'Manage subscription', terms: 'Payment method, invoices and cancellation.' };
+}
+
+function describeFailure(error: Error): string {
+  return getErrorCode(error) === 'conflict'
+    ? "We're still confirming your last payment. There's no need to pay again."
+    : `That didn't open, and you weren't charged. ${describeError(error).message}`;
 }
 
 export function PaywallFooter(props: PaywallFooterProps): ReactElement {
@@ -67,9 +73,7 @@ export function PaywallFooter(props: PaywallFooterProps): ReactElement {
   return (
     <>
       {error && isOnline ? (
-        <FieldError
-          message={`That didn't open, and you weren't charged. ${describeError(error).message}`}
-        />
+        <FieldError message={describeFailure(error)} />
       ) : (
         <Text variant="caption" color="textSecondary" align="center">
           {isOnline ? terms : 'Connect to the internet to change your plan.'}

@@ -5,7 +5,8 @@ import type { Plan } from '@/api/types';
 import { Card, Divider, Icon, Text, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
+import { selectedBorder } from '@/theme/selection';
 
 const QUOTA_NAMES = Object.keys(QUOTA_UNITS) as QuotaName[];
 
@@ -30,7 +31,7 @@ export function PlanCard({ plan, detail, selected, onSelect }: PlanCardProps): R
   const label = [plan.name, detail, ...limits, describeFeatures(plan)].filter(Boolean).join(', ');
 
   const card = (
-    <Card style={[styles.card, selected && styles.selected]}>
+    <Card style={[styles.card, selected && selectedBorder]}>
       <View style={styles.header}>
         {onSelect && (
           <Icon
@@ -87,12 +88,6 @@ export function PlanCard({ plan, detail, selected, onSelect }: PlanCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  selected: {
-    borderColor: colors.accent,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-    outlineColor: colors.accent,
-  },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexGrow: 1 },
   limits: {

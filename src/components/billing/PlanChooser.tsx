@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { refreshBilling } from '@/api/billing';
 import type { Billing, Plan, PlanId, Usage } from '@/api/types';
-import { FadeIn, Notice, Screen, Text, UnderlinedTitle } from '@/components/ui';
+import { Button, EmptyState, FadeIn, Notice, Screen, Text, UnderlinedTitle } from '@/components/ui';
+import { navigateBack } from '@/lib/navigateBack';
 import {
   describePaywallReason,
   findRecommendedPlan,
   formatPrice,
   getLiveSubscription,
+  isQuotaName,
   type PaywallReason,
 } from '@/lib/paywall';
 import { spacing } from '@/theme';
@@ -35,6 +37,15 @@ export function PlanChooser({
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>();
   const subscription = getLiveSubscription(billing);
   const { title, message } = describePaywallReason(reason, usage, subscription);
+
+  if (isQuotaName(reason) && usage.plan === plans.at(-1)?.id) {
+    return (
+      <Screen header="close" footer={<Button label="Go back" onPress={navigateBack} />}>
+        <PastDueNotice />
+        <EmptyState icon="calendar-outline" title={title} message={message} />
+      </Screen>
+    );
+  }
 
   function isSelectable({ id }: Plan): boolean {
     if (id === usage.plan || !billing.isAvailable || subscription?.status === 'past_due') {

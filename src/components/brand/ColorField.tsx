@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, FieldError, FieldLabel, Icon, TextField, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
@@ -9,10 +9,11 @@ import { colors, radii, sizes, spacing } from '@/theme';
 import { brandSwatches } from '@/theme/brand';
 
 import { ColorSlots } from './ColorSlots';
+import { OptionScroller } from './OptionScroller';
 
 /** The `colors` and `hexDraft` fields of the enclosing FormProvider. */
 export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
-  const { control, setError, clearErrors } = useFormContext<ProfileFormValues>();
+  const { control, setError, clearErrors, setFocus } = useFormContext<ProfileFormValues>();
   const {
     field: { value: chosenColors, onChange: setColors },
   } = useController({ control, name: 'colors' });
@@ -45,14 +46,13 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
   return (
     <View style={styles.field}>
       <FieldLabel label="Colors" detail={`${chosenColors.length}/${maxCount}`} />
-      <ColorSlots colors={chosenColors} slotCount={maxCount} onRemove={removeColor} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.swatchScroller}
-        contentContainerStyle={styles.swatches}
-      >
+      <ColorSlots
+        colors={chosenColors}
+        slotCount={maxCount}
+        onRemove={removeColor}
+        onAdd={() => setFocus('hexDraft')}
+      />
+      <OptionScroller>
         {Object.entries(brandSwatches).map(([name, color]) => {
           const isChosen = chosenColors.includes(color);
           return (
@@ -74,7 +74,7 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
             </Touchable>
           );
         })}
-      </ScrollView>
+      </OptionScroller>
       <View style={styles.hexRow}>
         <TextField
           ref={hexInputRef}
@@ -108,8 +108,6 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  swatchScroller: { marginHorizontal: -spacing.screen },
-  swatches: { paddingHorizontal: spacing.screen - spacing.xs },
   swatchTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xs },
   swatch: {
     flex: 1,

@@ -10,10 +10,11 @@ interface ColorSlotsProps {
   colors: string[];
   slotCount: number;
   onRemove: (color: string) => void;
+  onAdd: () => void;
 }
 
 /** The chosen colors in order, followed by the free slots. Pressing a color removes it. */
-export function ColorSlots({ colors, slotCount, onRemove }: ColorSlotsProps): ReactElement {
+export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsProps): ReactElement {
   return (
     <View style={styles.row}>
       {colors.map((color) => {
@@ -41,7 +42,17 @@ export function ColorSlots({ colors, slotCount, onRemove }: ColorSlotsProps): Re
       })}
       {Array.from({ length: slotCount - colors.length }, (_, index) => (
         <View key={index} style={styles.cell}>
-          <View style={[styles.slot, styles.freeSlot]} />
+          {index === 0 ? (
+            <Touchable
+              aria-label="Type a hex code"
+              onPress={onAdd}
+              style={[styles.slot, styles.freeSlot]}
+            >
+              <Icon name="add" color="textSecondary" />
+            </Touchable>
+          ) : (
+            <View style={[styles.slot, styles.freeSlot]} />
+          )}
         </View>
       ))}
     </View>

@@ -5,12 +5,11 @@ import { ThumbnailFrame } from '@/components/thumbnail';
 import { Chip, FieldError, Icon, Text } from '@/components/ui';
 import type { PickedImage } from '@/device';
 import { useImagePicker } from '@/hooks/useImagePicker';
-import { spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { ElementImage } from './ElementImage';
-import { TransparencyGrid } from './TransparencyGrid';
 
-// An uncompressible RGBA PNG of this size is still under the upload limit.
+// An incompressible RGBA PNG of this size is still under the upload limit.
 const MAX_DIMENSION = 1080;
 
 interface ElementImageFieldProps {
@@ -47,7 +46,6 @@ export function ElementImageField({
           </>
         ) : (
           <View style={styles.prompt}>
-            <TransparencyGrid />
             <Icon name="add-circle" size={40} color="accent" />
             <Text variant="subheading" align="center">
               Choose an image
@@ -66,6 +64,17 @@ export function ElementImageField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  prompt: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
+  prompt: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.image,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   changeChip: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

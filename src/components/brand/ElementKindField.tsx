@@ -7,6 +7,7 @@ import { FieldLabel, Icon, Text, Touchable, type IconName } from '@/components/u
 import { ELEMENT_KINDS, type ElementFormValues } from '@/lib/elementForm';
 import { playHaptic } from '@/lib/haptics';
 import { colors, radii, spacing } from '@/theme';
+import { selectedBorder } from '@/theme/selection';
 
 const KIND_ICONS: [ElementKind, IconName][] = [
   ['logo', 'shield-outline'],
@@ -36,7 +37,7 @@ export function ElementKindField(): ReactElement {
                 playHaptic('selection');
                 onChange(kind);
               }}
-              style={[styles.option, kind === value && styles.selected]}
+              style={[styles.option, kind === value && selectedBorder]}
             >
               <Icon name={icon} size={22} color={color} />
               <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
@@ -65,11 +66,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-  },
-  selected: {
-    borderColor: colors.accent,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-    outlineColor: colors.accent,
   },
 });

@@ -2,17 +2,27 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { Font } from '@/api/types';
+import type { Font, FontId } from '@/api/types';
 import { FieldLabel, Text, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { toggleFont, type ProfileFormValues } from '@/lib/profileForm';
 import { colors, radii, sizes, spacing } from '@/theme';
+import { selectedBorder } from '@/theme/selection';
 
 import { BrandFontText } from './BrandFontText';
+import { OptionScroller } from './OptionScroller';
 
 interface FontFieldProps {
   fonts: Font[];
   maxCount: number;
+}
+
+function describeChoice(fonts: Font[], chosenIds: FontId[]): string {
+  const [first, second] = chosenIds.map((id) => fonts.find((font) => font.id === id)?.name);
+  if (!first) return 'Pick one for the headline, and another for its last line.';
+  return second
+    ? `${first} for the headline, ${second} for its last line.`
+    : `${first} for the headline. Pick another for its last line.`;
 }
 
 /** The `fonts` field of the enclosing FormProvider. */
@@ -24,7 +34,7 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <FieldLabel label="Fonts" detail={`${chosenIds.length}/${maxCount}`} />
-      <View style={styles.grid}>
+      <OptionScroller>
         {fonts.map(({ id, name }) => {
           const index = chosenIds.indexOf(id);
           const isChosen = index >= 0;
@@ -38,9 +48,9 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
                 playHaptic('selection');
                 onChange(toggleFont(chosenIds, id, maxCount));
               }}
-              style={[styles.option, isChosen && styles.chosen]}
+              style={[styles.option, isChosen && selectedBorder]}
             >
-              <BrandFontText fontId={id} size={14} color={isChosen ? colors.accent : colors.text}>
+              <BrandFontText fontId={id} size={16} color={isChosen ? colors.accent : colors.text}>
                 {name}
               </BrandFontText>
               {isChosen && (
@@ -53,21 +63,20 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
             </Touchable>
           );
         })}
-      </View>
+      </OptionScroller>
       <Text variant="caption" color="textSecondary">
-        The first font sets the headline. A second one sets its last line.
+        {describeChoice(fonts, chosenIds)}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  field: { gap: spacing.xs },
   option: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    height: sizes.touchTarget,
+    height: sizes.control,
+    margin: spacing.xs,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
@@ -75,16 +84,10 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  chosen: {
-    borderColor: colors.accent,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-    outlineColor: colors.accent,
-  },
   badge: {
     position: 'absolute',
-    top: -6,
-    right: -6,
+    top: -spacing.xs,
+    right: -spacing.xs,
     width: 20,
     height: 20,
     alignItems: 'center',

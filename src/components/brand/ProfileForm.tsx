@@ -71,12 +71,12 @@ export function ProfileForm({ library, profile }: ProfileFormProps): ReactElemen
       <FormProvider {...form}>
         <NameField placeholder="Your channel or client" maxLength={limits.nameLength} />
         <LivePreview />
+        <ColorField maxCount={limits.profileColors} />
+        <FontField fonts={fonts} maxCount={limits.profileFonts} />
         <View style={styles.pickers}>
           <PickerField name="mood" label="Mood" options={moods} />
           <PickerField name="composition" label="Composition" options={compositions} />
         </View>
-        <ColorField maxCount={limits.profileColors} />
-        <FontField fonts={fonts} maxCount={limits.profileFonts} />
       </FormProvider>
       {discardDialog}
     </Screen>

@@ -12,7 +12,7 @@ export function TransparencyGrid(): ReactElement {
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id={patternId} width={20} height={20} patternUnits="userSpaceOnUse">
-            <Path d="M0 0h10v20h10V10H0Z" fill={colors.background} />
+            <Path d="M0 0h10v20h10V10H0Z" fill={colors.track} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
