@@ -101,3 +101,11 @@ func TestWeakestCriteriaUseLast30GradesLowestFirst(t *testing.T) {
 	assert.Equal(t, api.CriterionAverage{Criterion: "brandConsistency", Average: 60}, actual[1])
 	assert.Equal(t, api.CriterionAverage{Criterion: "readability", Average: 100}, actual[5])
 }
+
+func TestOffsetTimeZoneEqualsNamedZone(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.server.Clock.Set(time.Date(2025, time.December, 31, 20, 0, 0, 0, time.UTC))
+
+	assert.Equal(t, f.GetAnalytics("timeZone=Asia/Kolkata"), f.GetAnalytics("timeZone=GMT%2B05:30"))
+}

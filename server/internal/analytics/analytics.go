@@ -5,6 +5,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"strings"
 	"time"
 	_ "time/tzdata" // The binary may run on a host without a time zone database.
 
@@ -58,11 +59,11 @@ func NewService(dependencies Dependencies) *Service {
 	return &Service{dependencies}
 }
 
-// GetReport computes the account's report from one database snapshot. timeZone is an IANA name, or "" for UTC.
+// GetReport computes the account's report from one database snapshot. An empty timeZone means UTC.
 func (s *Service) GetReport(ctx context.Context, account user.User, timeZone string) (Report, error) {
-	location, err := time.LoadLocation(timeZone)
-	if err != nil || location == time.Local {
-		return Report{}, apperror.NewInvalidField("timeZone", "%.64q is not an IANA time zone", timeZone)
+	location, err := parseTimeZone(timeZone)
+	if err != nil {
+		return Report{}, err
 	}
 
 	var report Report
@@ -74,6 +75,19 @@ func (s *Service) GetReport(ctx context.Context, account user.User, timeZone str
 		return err
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return report, err
+}
+
+// parseTimeZone accepts an IANA name, or an offset such as "GMT+05:30", which a phone without a named zone reports.
+func parseTimeZone(timeZone string) (*time.Location, error) {
+	if instant, err := time.Parse("-07:00", strings.TrimPrefix(timeZone, "GMT")); err == nil {
+		_, offsetSeconds := instant.Zone()
+		return time.FixedZone(timeZone, offsetSeconds), nil
+	}
+	location, err := time.LoadLocation(timeZone)
+	if err != nil || location == time.Local {
+		return nil, apperror.NewInvalidField("timeZone", "%.64q is neither an IANA time zone nor a UTC offset", timeZone)
+	}
+	return location, nil
 }
 
 func queryBasicReport(tx *gorm.DB, userID uuid.UUID) (Report, error) {

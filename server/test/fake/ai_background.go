@@ -36,7 +36,7 @@ var styleIDByMoodID = map[string]string{
 var variations = []struct {
 	hueDegrees, zoom float64
 	anchor           imaging.Anchor
-}{{-35, 1.12, imaging.TopRight}, {18, 1.1, imaging.BottomRight}, {-80, 1.04, imaging.Right}, {-130, 1.14, imaging.BottomRight}}
+}{{-10, 1.12, imaging.TopRight}, {8, 1.12, imaging.BottomRight}, {-6, 1.05, imaging.Right}, {5, 1.18, imaging.Right}}
 
 // CreateBackground returns the illustration for request as a JPEG. A profile's colors and motifs
 // are applied to it, and a repeatCount above zero varies its framing and hue.
