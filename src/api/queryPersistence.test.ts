@@ -58,12 +58,21 @@ it('keeps the data of a query whose last refetch failed', async () => {
 
 it('drops the oldest queries beyond the size limit', async () => {
   const text = 'x'.repeat(MAX_CACHE_LENGTH * 0.6);
-  queryClient.setQueryData(['older'], text, { updatedAt: 1 });
-  queryClient.setQueryData(['newer'], text, { updatedAt: 2 });
+  queryClient.setQueryData(['list', 'older'], text, { updatedAt: 1 });
+  queryClient.setQueryData(['list', 'newer'], text, { updatedAt: 2 });
 
   await simulateRestart();
 
-  expect(queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['newer']]);
+  expect(queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['list', 'newer']]);
+});
+
+it('keeps usage when newer lists exceed the size limit', async () => {
+  queryClient.setQueryData(usageQuery.queryKey, buildUsage(), { updatedAt: 1 });
+  queryClient.setQueryData(['list', 'newer'], 'x'.repeat(MAX_CACHE_LENGTH));
+
+  await simulateRestart();
+
+  expect(queryClient.getQueryData(usageQuery.queryKey)).toEqual(buildUsage());
 });
 
 it('keeps only the first pages of a long list', async () => {

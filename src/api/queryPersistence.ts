@@ -55,17 +55,22 @@ export async function clearQueryCache(): Promise<void> {
   await persister.removeClient();
 }
 
-/** Serializes the most recently updated queries that fit in MAX_CACHE_LENGTH. */
-export function serializeCache(client: PersistedClient): string {
+/** Serializes the highest-priority queries that fit in MAX_CACHE_LENGTH. */
+function serializeCache(client: PersistedClient): string {
   let totalLength = 0;
   const queries = client.clientState.queries
     .map(compactQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort((first, second) => getPriority(second) - getPriority(first))
     .filter((query) => {
       totalLength += JSON.stringify(query).length;
       return totalLength <= MAX_CACHE_LENGTH;
     });
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** Account-wide queries such as usage have one-part keys and come first; the rest, newest first. */
+function getPriority({ queryKey, state }: DehydratedQuery): number {
+  return queryKey.length === 1 ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
 function compactQuery(query: DehydratedQuery): DehydratedQuery {

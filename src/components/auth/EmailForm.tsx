@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { sendSignInCode } from '@/api/auth';
@@ -36,6 +36,8 @@ export function EmailForm(): ReactElement {
     },
   });
   const submit = handleSubmit(({ email }) => {
+    // The keyboard would cover a failure notice.
+    Keyboard.dismiss();
     if (isOnline && !request.isPending) request.mutate(email);
   });
   const hasSendError = request.isError && getErrorCode(request.error) !== 'invalid_request';

@@ -35,7 +35,7 @@ export function ResendCode({ email, onSent }: ResendCodeProps): ReactElement {
         <ListRow
           icon="mail-unread-outline"
           title="Nothing in your inbox?"
-          subtitle="Look in your spam folder. A code works for 10 minutes."
+          subtitle="Check spam. Codes last 10 minutes."
         />
         <Divider />
         <Button

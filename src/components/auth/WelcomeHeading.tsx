@@ -15,7 +15,7 @@ export function WelcomeHeading(): ReactElement {
         Thumbstamp
       </UnderlinedTitle>
       {hasExpired ? (
-        <Notice icon="time-outline" message="Your session has ended. Sign in again to carry on." />
+        <Notice icon="time-outline" title="Your session has ended" message="Sign in again to carry on." style={styles.notice} />
       ) : (
         <Text color="textSecondary" align="center">
           Type a title. Get a thumbnail.{'\n'}Get a second opinion before you publish.
@@ -27,5 +27,6 @@ export function WelcomeHeading(): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, marginBottom: spacing.xs },
+  notice: { marginTop: spacing.xs },
   title: { alignSelf: 'center' },
 });

@@ -7,7 +7,7 @@ import { useDevice } from '@/device';
 import { prefetchOfflineData } from '@/services/prefetchOfflineData';
 
 /** Lets the visible screen load first. */
-export const PREFETCH_DELAY_MS = 1500;
+const PREFETCH_DELAY_MS = 1500;
 
 /** Updates the offline cache whenever the gallery's first page changes or the network returns. */
 export function OfflinePrefetcher(): null {
