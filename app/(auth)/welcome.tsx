@@ -5,10 +5,15 @@ import { SocialButtons } from '@/components/auth/SocialButtons';
 import { WelcomeCollage } from '@/components/auth/WelcomeCollage';
 import { WelcomeHeading } from '@/components/auth/WelcomeHeading';
 import { Screen } from '@/components/ui';
+import { sizes } from '@/theme';
 
 export default function WelcomeScreen(): ReactElement {
   return (
-    <Screen header="none" offlineMessage="You're offline. Reconnect to sign in.">
+    <Screen
+      header="none"
+      keyboardClearance={sizes.control}
+      offlineMessage="You're offline. Reconnect to sign in."
+    >
       <WelcomeCollage />
       <WelcomeHeading />
       <EmailForm />
