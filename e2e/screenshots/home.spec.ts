@@ -12,7 +12,10 @@ test('home with thumbnails', async ({ page, context }) => {
   const account = await signUp(page, 'creator');
   await account.generateThumbnail({ title: 'No hits', styleId: 'gaming', platform: 'tiktok' });
   const vlog = await account.generateThumbnail();
-  const alps = await account.generateThumbnail({ title: 'Alone in the Alps', styleId: 'cinematic' });
+  const alps = await account.generateThumbnail({
+    title: 'Alone in the Alps',
+    styleId: 'cinematic',
+  });
   await account.compareThumbnails(vlog, alps);
   await account.gradeThumbnail(alps, 85);
   await page.goto('/');
@@ -51,6 +54,6 @@ test('home with an unreachable server', async ({ page }) => {
   await signUp(page);
   await page.route(/:8080\//, (route) => route.abort());
   await page.goto('/');
-  await expect(page.getByText("Can't reach Thumbstamp").first()).toBeVisible();
+  await expect(page.getByText("Can't reach Thumbstamp")).toBeVisible();
   await captureScreen(page, 'home-error');
 });

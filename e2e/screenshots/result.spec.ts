@@ -37,7 +37,7 @@ for (const request of [
 
 test('result without a drawable headline', async ({ page }) => {
   const account = await signUp(page);
-  const thumbnail = await account.generateThumbnail({ title: 'ᎣᏏᏲ ᏂᎦᏓ' });
+  const thumbnail = await account.generateThumbnail({ title: 'ჩემი პირველი ვლოგი' });
   await page.goto(`/result/${thumbnail.id}`);
   await expect(page.getByText('We left the headline off')).toBeVisible();
   await captureScreen(page, 'result-headline-omitted');

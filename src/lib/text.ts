@@ -26,6 +26,11 @@ export function countCharacters(text: string): number {
   return [...normalizeMultilineText(text)].length;
 }
 
+/** Returns the message for `text` that is longer than `maxLength`, so a field can show it at once. */
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  return countCharacters(text) > maxLength ? `Use ${maxLength} characters or fewer.` : undefined;
+}
+
 type TextSchema = z.ZodType<string, string>;
 
 interface TextSchemaOptions {
@@ -41,7 +46,12 @@ export function createOptionalTextSchema({
   return z
     .string()
     .overwrite(keepsLineBreaks ? normalizeMultilineText : normalizeText)
-    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`)
+    .superRefine((text, context) => {
+      const message = getLengthError(text, maxLength);
+      if (message) {
+        context.addIssue(message);
+      }
+    })
     .refine(
       (text) => !CONTROL_CHARACTER.test(text),
       'This has a hidden character. Type it again instead of pasting.',

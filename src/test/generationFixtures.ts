@@ -1,25 +1,16 @@
-import type { Element, StyleProfile, UnfinishedGeneration } from '@/api/types';
+import type { UnfinishedGeneration } from '@/api/types';
 
+import { buildElement, buildProfile } from './brandFixtures';
 import { buildUsage } from './fixtures';
 import type { StubbedRoutes } from './stubApi';
 
 export const GENERATE_ROUTE = 'POST /thumbnails/generate';
 
-export const PROFILE: StyleProfile = {
-  id: 'profile-1',
-  userId: 'user-1',
-  name: 'Trail diaries',
-  colors: ['#08202E', '#FF9A4D'],
-  fonts: ['bebas-neue'],
-  mood: 'adventurous',
-  composition: 'rule-of-thirds',
-  updatedAt: '2027-01-11T09:00:00Z',
-};
-
-export const ELEMENTS: Element[] = [
-  { id: 'logo-1', name: 'Channel logo', kind: 'logo' as const, defaultOn: true },
-  { id: 'overlay-1', name: 'Sun flare', kind: 'overlay' as const, defaultOn: false },
-].map((element) => ({ ...element, userId: 'user-1', imageKey: `${element.id}.png` }));
+const PROFILE = buildProfile({ id: 'profile-1', name: 'Trail diaries' });
+const ELEMENTS = [
+  buildElement({ id: 'logo-1', name: 'Channel logo', defaultOn: true }),
+  buildElement({ id: 'overlay-1', name: 'Sun flare', kind: 'overlay', defaultOn: false }),
+];
 
 /** The routes of a Pro account with PROFILE and ELEMENTS. */
 export const PRO_ROUTES: StubbedRoutes = {

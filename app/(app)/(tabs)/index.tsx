@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { queryClient } from '@/api/queryClient';
 import { PastDueNotice } from '@/components/billing/PastDueNotice';
 import { GenerationNotices } from '@/components/home/GenerationNotices';
 import { HomeActions } from '@/components/home/HomeActions';
-import { RecentThumbnails } from '@/components/home/RecentThumbnails';
-import { UsageCard } from '@/components/home/UsageCard';
+import { HomeSummary, refetchActiveQueries } from '@/components/home/HomeSummary';
 import { IconButton, Screen } from '@/components/ui';
 
 export default function HomeRoute(): ReactElement {
@@ -22,13 +20,12 @@ export default function HomeRoute(): ReactElement {
           onPress={() => router.navigate('/settings')}
         />
       }
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
     >
       <PastDueNotice />
       <GenerationNotices />
       <HomeActions />
-      <UsageCard />
-      <RecentThumbnails />
+      <HomeSummary />
     </Screen>
   );
 }

@@ -18,6 +18,9 @@ export default function ResultRoute(): ReactElement {
       </Screen>
     );
   }
+  if (thumbnail.status !== 'ready') {
+    return <Redirect href="/" />;
+  }
   if (thumbnail.source === 'uploaded') {
     return <Redirect href={`/thumbnail/${id}`} />;
   }

@@ -22,7 +22,7 @@ export function AIFailureMessage({ quota, failure }: AIFailureMessageProps): Rea
   const message = code === 'network' && !isOnline ? RECONNECT_MESSAGE : failure.message;
   const cost = isUncharged
     ? `This didn't use a ${QUOTA_UNITS[quota]}`
-    : 'Only a finished result counts, and only once';
+    : 'Counts once, and only if it finishes';
   const costColor = isUncharged ? 'success' : 'textSecondary';
 
   useAnnouncement(`${title} ${cost}`);
@@ -53,7 +53,7 @@ export function AIFailureMessage({ quota, failure }: AIFailureMessageProps): Rea
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  container: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm, maxWidth: 308 },
   cost: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
   costText: { flexShrink: 1 },
 });

@@ -6,8 +6,7 @@ import { ElementImage } from '@/components/brand/ElementImage';
 import { Card, ListRow, showToast, Switch } from '@/components/ui';
 import { selectElements } from '@/lib/generateForm';
 import { spacing } from '@/theme';
-
-import { ImageOption } from './ImageOption';
+import { ImageOption } from '@/components/options/ImageOption';
 
 const LABEL = 'Use my elements';
 const OPTION_WIDTH = 84;

@@ -5,7 +5,7 @@ import type { Config, Limits } from '@/api/types';
 import { PlatformPicker } from '@/components/platform/PlatformPicker';
 import { TextField } from '@/components/ui';
 import type { BrandOptions, GenerateFormValues } from '@/lib/generateForm';
-import { countCharacters } from '@/lib/text';
+import { countCharacters, getLengthError } from '@/lib/text';
 
 import { ElementPicker } from './ElementPicker';
 import { StyleGrid } from './StyleGrid';
@@ -68,7 +68,7 @@ function TitleField({ control, limits }: TextFieldProps): ReactElement {
       placeholder="48 hours in Bali"
       counter={`${length}/${limits.titleLength}`}
       hint={length > limits.unshortenedTitleLength ? LONG_TITLE_HINT : undefined}
-      error={fieldState.error?.message}
+      error={fieldState.error?.message ?? getLengthError(value, limits.titleLength)}
       value={value}
       onChangeText={onChange}
     />
@@ -88,7 +88,7 @@ function PromptField({ control, limits }: TextFieldProps): ReactElement {
       label="What should the picture show?"
       placeholder="A sunny street, morning coffee…"
       counter={length === 0 ? 'Optional' : `${length}/${limits.promptLength}`}
-      error={fieldState.error?.message}
+      error={fieldState.error?.message ?? getLengthError(value, limits.promptLength)}
       value={value}
       onChangeText={onChange}
     />

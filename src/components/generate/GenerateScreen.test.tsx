@@ -75,6 +75,14 @@ describe('the form', () => {
     expect(screen.queryAllByText(/we'll shorten it/)).toHaveLength(expectedCount);
   });
 
+  it('flags a title over the limit while it is typed', async () => {
+    await openForm();
+
+    await enterTitle('a'.repeat(101));
+
+    expect(screen.getByText('Use 100 characters or fewer.')).toBeOnTheScreen();
+  });
+
   it('is disabled with its reason while offline', async () => {
     await openForm();
 

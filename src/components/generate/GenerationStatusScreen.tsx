@@ -54,7 +54,7 @@ export function GenerationStatusScreen({
         failure && (
           <AIFailureActions
             failure={failure}
-            editLabel={failure.isRetryable ? 'Back to form' : 'Change title or style'}
+            editLabel={failure.isRetryable ? 'Edit details' : 'Change title or style'}
             onEdit={editRequest}
             onRetry={retry}
           />

@@ -6,8 +6,8 @@ import type { Style, StyleId, StyleProfile } from '@/api/types';
 import { ProfilePreview } from '@/components/brand/ProfilePreview';
 import { FieldLabel } from '@/components/ui';
 import { spacing } from '@/theme';
+import { ImageOption } from '@/components/options/ImageOption';
 
-import { ImageOption } from './ImageOption';
 import { STYLE_TILES } from './styleTiles';
 
 const TILE_ASPECT_RATIO = 16 / 9;

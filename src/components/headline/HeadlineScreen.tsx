@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Controller, useController, useForm, useWatch, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useIsOnline } from '@/api/network';
 import type { Config, Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
-import { ThumbnailFrame } from '@/components/thumbnail';
 import { Button, FieldError, Screen, showToast, Text, TextField } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import {
@@ -16,13 +15,12 @@ import {
   describeVersionError,
   getInitialHeadline,
   isHeadlineChanged,
+  type HeadlineValues,
 } from '@/lib/headline';
-import { countCharacters } from '@/lib/text';
+import { countCharacters, getLengthError } from '@/lib/text';
 
-import { HeadlineRegion } from './HeadlineRegion';
+import { HeadlinePreview } from './HeadlinePreview';
 import { PositionPicker } from './PositionPicker';
-
-const FRAME_HEIGHT_FRACTION = 0.3;
 
 interface HeadlineScreenProps {
   thumbnail: Thumbnail;
@@ -30,15 +28,18 @@ interface HeadlineScreenProps {
 }
 
 export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): ReactElement {
-  const { height } = useWindowDimensions();
   const isOnline = useIsOnline();
   const createVersion = useCreateVersion();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: getInitialHeadline(thumbnail),
     resolver: zodResolver(createHeadlineSchema(config.limits)),
   });
-  const [text, position] = useWatch({ control, name: ['text', 'position'] });
-  const isChanged = isHeadlineChanged(thumbnail, { text, position });
+  // `compute` keeps a keystroke from rendering the screen unless its result changes.
+  const isChanged = useWatch({
+    control,
+    compute: (values) => isHeadlineChanged(thumbnail, values),
+  });
+  const isRemoving = useWatch({ control, name: 'position' }) === 'none';
   const versionId = createVersion.data?.id;
   const { discardDialog } = useDiscardGuard(Boolean(formState.dirtyFields.text) && !versionId);
 
@@ -55,7 +56,6 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
     createVersion.mutate({ thumbnailId: thumbnail.id, ...buildVersionRequest(values) });
   });
 
-  const isRemoving = position === 'none';
   return (
     <Screen
       title={thumbnail.headline ? 'Edit headline' : 'Add a headline'}
@@ -77,33 +77,36 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
         </>
       }
     >
-      <ThumbnailFrame thumbnail={thumbnail} maxHeight={height * FRAME_HEIGHT_FRACTION}>
-        {isChanged && <HeadlineRegion position={position} text={text} />}
-      </ThumbnailFrame>
+      <HeadlinePreview thumbnail={thumbnail} control={control} />
       <Controller
         control={control}
         name="position"
         render={({ field }) => <PositionPicker value={field.value} onChange={field.onChange} />}
       />
-      {!isRemoving && (
-        <Controller
-          control={control}
-          name="text"
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <TextField
-              ref={ref}
-              multiline
-              label="Headline"
-              counter={`${countCharacters(value)}/${config.limits.headlineLength}`}
-              hint="Three to five words read best in a feed. Press return to start a new line."
-              error={fieldState.error?.message}
-              value={value}
-              onChangeText={onChange}
-            />
-          )}
-        />
-      )}
+      {!isRemoving && <HeadlineField control={control} maxLength={config.limits.headlineLength} />}
       {discardDialog}
     </Screen>
+  );
+}
+
+interface HeadlineFieldProps {
+  control: Control<HeadlineValues>;
+  maxLength: number;
+}
+
+function HeadlineField({ control, maxLength }: HeadlineFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'text' });
+  const { ref, value, onChange } = field;
+  return (
+    <TextField
+      ref={ref}
+      multiline
+      label="Headline"
+      counter={`${countCharacters(value)}/${maxLength}`}
+      hint="Three to five words read best in a feed. Press return to start a new line."
+      error={fieldState.error?.message ?? getLengthError(value, maxLength)}
+      value={value}
+      onChangeText={onChange}
+    />
   );
 }

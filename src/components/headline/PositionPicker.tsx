@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { HeadlinePosition } from '@/api/types';
-import { OptionTile, OptionTileGroup } from '@/components/platform/OptionTile';
+import { OptionTile, OptionTileGroup } from '@/components/options/OptionTile';
 import { FieldLabel } from '@/components/ui';
 import type { PositionChoice } from '@/lib/headline';
 import { colors, spacing } from '@/theme';

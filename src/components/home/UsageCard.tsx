@@ -2,41 +2,27 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useUsage } from '@/api/account';
-import { useConfig } from '@/api/config';
-import type { UsageCounter } from '@/api/types';
+import type { Usage, UsageCounter } from '@/api/types';
 import {
   Card,
   Divider,
   FieldLabel,
   ProgressBar,
-  QueryFallback,
   Skeleton,
   SkeletonGroup,
   Text,
   Touchable,
 } from '@/components/ui';
+import { useCurrentPlan } from '@/hooks/useCurrentPlan';
 import { formatDate } from '@/lib/format';
-import { radii, spacing, type ColorName } from '@/theme';
+import { spacing, type ColorName } from '@/theme';
 
-const CARD_HEIGHT = 141;
 const WARNING_FRACTION = 0.8;
 const COUNT_WIDTH = 56;
 
 /** The period's usage bars. Pressing them opens the plans. */
-export function UsageCard(): ReactElement {
-  const usageQuery = useUsage();
-  const usage = usageQuery.data;
-  const planName = useConfig().data?.plans.find(({ id }) => id === usage?.plan)?.name;
-
-  if (!usage) {
-    const skeleton = (
-      <SkeletonGroup label="Loading your usage">
-        <Skeleton height={CARD_HEIGHT} radius={radii.card} />
-      </SkeletonGroup>
-    );
-    return <QueryFallback query={usageQuery} skeleton={skeleton} />;
-  }
+export function UsageCard({ usage }: { usage: Usage }): ReactElement {
+  const planName = useCurrentPlan()?.name;
   return (
     <Touchable accessibilityHint="Opens the plans" onPress={() => router.navigate('/paywall')}>
       <Card style={styles.card}>
@@ -50,6 +36,20 @@ export function UsageCard(): ReactElement {
         <UsageBar label="Comparisons" counter={usage.comparisons} />
       </Card>
     </Touchable>
+  );
+}
+
+export function UsageSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup label="Loading your usage">
+      <Card style={styles.card}>
+        <Skeleton width="40%" height={12} style={styles.skeletonLine} />
+        <Divider />
+        <Skeleton height={12} style={styles.skeletonLine} />
+        <Skeleton height={12} style={styles.skeletonLine} />
+        <Skeleton height={12} style={styles.skeletonLine} />
+      </Card>
+    </SkeletonGroup>
   );
 }
 
@@ -82,4 +82,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   bar: { flex: 1 },
+  skeletonLine: { marginVertical: spacing.xs },
 });

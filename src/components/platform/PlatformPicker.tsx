@@ -6,8 +6,7 @@ import type { Platform, PlatformId } from '@/api/types';
 import { FieldLabel, Skeleton } from '@/components/ui';
 import { formatDimensions } from '@/lib/format';
 import { colors, radii, spacing } from '@/theme';
-
-import { OPTION_TILE_HEIGHT, OptionTile, OptionTileGroup } from './OptionTile';
+import { OPTION_TILE_HEIGHT, OptionTile, OptionTileGroup } from '@/components/options/OptionTile';
 
 // Every outline has this area, so that no platform looks more important than another.
 const OUTLINE_AREA = 400;

@@ -8,6 +8,7 @@ import { PlatformOutline } from '@/components/platform/PlatformPicker';
 import { Divider, ListRow, Sheet, Text } from '@/components/ui';
 import { formatDimensions } from '@/lib/format';
 import { createGenerateHref } from '@/lib/generateForm';
+import { spacing } from '@/theme';
 
 import { ActionRow } from './ActionRow';
 
@@ -30,7 +31,7 @@ export function OtherPlatformRow({ request }: { request: GenerateRequest }): Rea
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet visible={isSheetVisible} title="Where else?" onClose={() => setIsSheetVisible(false)}>
-        <Text variant="bodySmall" color="textSecondary">
+        <Text variant="bodySmall" color="textSecondary" style={styles.note}>
           We paint a new picture to fit, which uses 1 generation. You can check the details first.
         </Text>
         {platforms?.map((platform, index) => (
@@ -54,5 +55,6 @@ export function OtherPlatformRow({ request }: { request: GenerateRequest }): Rea
 }
 
 const styles = StyleSheet.create({
+  note: { marginBottom: spacing.sm },
   outline: { width: 40, alignItems: 'center' },
 });

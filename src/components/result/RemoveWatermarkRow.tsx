@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useUsage } from '@/api/account';
 import type { Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
 import { showToast } from '@/components/ui';
+import { useCurrentPlan } from '@/hooks/useCurrentPlan';
 import { describeVersionError } from '@/lib/headline';
 
 import { ActionRow } from './ActionRow';
@@ -20,13 +20,13 @@ export function RemoveWatermarkRow({
   thumbnail,
   onRemoved,
 }: RemoveWatermarkRowProps): ReactElement | null {
-  const plan = useUsage().data?.plan;
+  const plan = useCurrentPlan();
   const createVersion = useCreateVersion();
   if (!thumbnail.watermarked || plan === undefined) {
     return null;
   }
 
-  const needsUpgrade = plan === 'starter';
+  const needsUpgrade = plan.watermarked;
 
   function removeWatermark(): void {
     const { id: thumbnailId, headline, headlinePosition } = thumbnail;

@@ -19,7 +19,7 @@ import { getIdempotencyKey } from '@/services/aiRequest';
 import { spacing } from '@/theme';
 
 import { EditHeadlineRow } from './EditHeadlineRow';
-import { FeedPreview } from './FeedPreview';
+import { FeedPreview, hasCompactFeed } from './FeedPreview';
 import { OtherPlatformRow } from './OtherPlatformRow';
 import { RemoveWatermarkRow } from './RemoveWatermarkRow';
 
@@ -61,7 +61,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
     );
   }
 
-  const isLandscape = thumbnail.width > thumbnail.height;
+  const isPreviewFirst = hasCompactFeed(thumbnail.platform);
   const size = formatDimensions(thumbnail.width, thumbnail.height);
   return (
     <Screen
@@ -69,22 +69,25 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
       title="Here it is"
       headerRight={remainingCount !== undefined && <Chip label={`${remainingCount} left`} />}
       footer={
-        <ButtonRow>
-          <QuotaButton
-            quota="gradings"
-            label="Grade now"
-            icon="ribbon-outline"
-            variant="secondary"
-            showCount={false}
-            onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
-          />
-          <Button
-            label="Save to Photos"
-            icon="download-outline"
-            loading={isSaving}
-            onPress={() => saveThumbnail(thumbnail)}
-          />
-        </ButtonRow>
+        <>
+          <QuotaCaption quota="gradings" actionLabel="Grade now" />
+          <ButtonRow>
+            <QuotaButton
+              quota="gradings"
+              label="Grade now"
+              icon="ribbon-outline"
+              variant="secondary"
+              showCount={false}
+              onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
+            />
+            <Button
+              label="Save to Photos"
+              icon="download-outline"
+              loading={isSaving}
+              onPress={() => saveThumbnail(thumbnail)}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <ThumbnailFrame
@@ -94,8 +97,8 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
         captionDetail={`${getPlatformName(thumbnail.platform)} · ${size}`}
       />
       <EditHeadlineRow thumbnail={thumbnail} />
-      {/* Under a tall image the preview comes last, so that the actions stay in view. */}
-      {isLandscape && <FeedPreview thumbnail={thumbnail} />}
+      {/* A tall preview comes after the actions, so that they stay in view. */}
+      {isPreviewFirst && <FeedPreview thumbnail={thumbnail} />}
       <View style={styles.actions}>
         <ButtonRow>
           <Button
@@ -116,9 +119,8 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
           />
         </ButtonRow>
         <QuotaCaption quota="generations" actionLabel="Regenerate" />
-        <QuotaCaption quota="gradings" actionLabel="Grade now" />
       </View>
-      {!isLandscape && <FeedPreview thumbnail={thumbnail} />}
+      {!isPreviewFirst && <FeedPreview thumbnail={thumbnail} />}
       <View style={styles.actions}>
         <OtherPlatformRow request={request} />
         <RemoveWatermarkRow thumbnail={thumbnail} onRemoved={showThumbnail} />

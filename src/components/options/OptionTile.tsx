@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 export const OPTION_TILE_HEIGHT = 64;
+/** The narrowest window in which five equal tiles fit the longest label. */
+const MIN_EQUAL_TILES_WIDTH = 375;
 
 interface OptionTileGroupProps {
   label: string;
@@ -30,6 +32,8 @@ interface OptionTileProps {
 }
 
 export function OptionTile({ label, selected, onPress, children }: OptionTileProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualWidth = width / fontScale >= MIN_EQUAL_TILES_WIDTH;
   return (
     <Touchable
       role="radio"
@@ -39,7 +43,7 @@ export function OptionTile({ label, selected, onPress, children }: OptionTilePro
         playHaptic('selection');
         onPress();
       }}
-      style={[styles.tile, selected && styles.selectedTile]}
+      style={[styles.tile, hasEqualWidth && styles.equalTile, selected && styles.selectedTile]}
     >
       <View style={styles.glyph}>{children}</View>
       <Text variant="captionStrong" color={selected ? 'accent' : 'textSecondary'}>
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  equalTile: { flexBasis: 0 },
   selectedTile: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   glyph: { height: 28, justifyContent: 'center' },
 });
