@@ -18,7 +18,7 @@ var errCustomerChanged = apperror.New(apperror.Conflict, "another checkout reque
 // CreateCheckout returns the hosted page that moves buyer to planID: a checkout for a user without a subscription,
 // and a page of the portal for a subscriber.
 func (s *Service) CreateCheckout(ctx context.Context, buyer user.User, planID plan.ID, returnURL string) (string, error) {
-	if err := s.requireProvider(); err != nil {
+	if err := s.authorizeProviderCall(ctx, buyer.ID); err != nil {
 		return "", err
 	}
 	links, err := s.buildReturnLinks(returnURL)

@@ -29,7 +29,7 @@ func (s *Service) BuildReturnURL(returnURL, outcome string) (string, error) {
 
 // CreatePortal returns the hosted page that manages the user's subscription, payment method and invoices.
 func (s *Service) CreatePortal(ctx context.Context, userID uuid.UUID, returnURL string) (string, error) {
-	if err := s.requireProvider(); err != nil {
+	if err := s.authorizeProviderCall(ctx, userID); err != nil {
 		return "", err
 	}
 	links, err := s.buildReturnLinks(returnURL)

@@ -75,11 +75,22 @@ func (s *Service) RefreshState(ctx context.Context, userID uuid.UUID) (State, er
 		return State{}, err
 	}
 	if owner != nil && s.Config.isEnabled() {
+		if err := s.authorizeProviderCall(ctx, userID); err != nil {
+			return State{}, err
+		}
 		if _, err := s.syncCustomer(ctx, *owner); err != nil {
 			return State{}, err
 		}
 	}
 	return s.GetState(ctx, userID)
+}
+
+// authorizeProviderCall keeps one user from using up the provider's rate limit, which all users share.
+func (s *Service) authorizeProviderCall(ctx context.Context, userID uuid.UUID) error {
+	if err := s.requireProvider(); err != nil {
+		return err
+	}
+	return s.Limiter.Consume(ctx, ratelimit.BillingRequestsPerUser, userID.String())
 }
 
 func (s *Service) requireProvider() error {

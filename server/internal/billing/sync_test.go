@@ -182,3 +182,18 @@ func TestReconciliationContinuesAfterOneCustomerFails(t *testing.T) {
 
 	assert.Equal(t, plan.Pro, getPlan(client))
 }
+
+func TestRefreshIsRateLimited(t *testing.T) {
+	t.Parallel()
+	_, _, client := startServer(t)
+	client.CreateCheckout(plan.Pro)
+
+	acceptedCount := 0
+	response := client.Post("/billing/refresh", nil)
+	for ; response.Status == http.StatusOK && acceptedCount < 1000; acceptedCount++ {
+		response = client.Post("/billing/refresh", nil)
+	}
+
+	response.RequireError(http.StatusTooManyRequests, "rate_limited")
+	assert.GreaterOrEqual(t, acceptedCount, 119)
+}

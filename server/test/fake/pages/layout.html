@@ -20,7 +20,7 @@
   small { color: #655d4f; font-size: 14px; font-weight: 400; overflow-wrap: anywhere; }
   .warning { color: #8f5a0a; font-weight: 600; }
   .simulation { padding: 16px; border: 1px dashed #b9ad92; border-radius: 16px; }
-  button, a, input[type='email'] { min-height: 52px; padding: 0 16px; border: 1px solid #b9ad92; border-radius: 14px;
+  button, a, input[type='email'] { min-height: 52px; padding: 8px 16px; border: 1px solid #b9ad92; border-radius: 14px;
     background: #fffcf5; color: inherit; font: inherit; }
   button, a { display: grid; place-items: center; font-weight: 700; text-decoration: none; cursor: pointer; }
   button:active, a:active { transform: scale(0.98); }
