@@ -23,6 +23,9 @@ export const test = base.extend({
   page: async ({ page }, use) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    // setOffline does not reliably fire navigator.connection's event. Without that object, NetInfo
+    // listens to the window's online and offline events.
+    await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'connection'));
     await configureAI();
 
     await use(page);
