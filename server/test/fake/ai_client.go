@@ -42,11 +42,12 @@ func NewAIClient() *AIClient {
 	return &AIClient{mode: AIModeOK, repeatCounts: map[string]int{}}
 }
 
-// SetMode sets the outcome of later calls.
+// SetMode sets the outcome of later calls, and forgets earlier requests, so that none counts as a repeat.
 func (c *AIClient) SetMode(mode AIMode) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	c.mode = mode
+	clear(c.repeatCounts)
 }
 
 // SetDelay sets how long later image and grade calls take.
