@@ -13,8 +13,8 @@ type UploadFields = { platform: PlatformId; title?: string };
 
 export interface ImageSlots {
   selections: Selections;
-  select: (index: number, selection: ImageSelection) => void;
-  reverse: () => void;
+  selectImage: (index: number, selection: ImageSelection) => void;
+  swapSlots: () => void;
   /**
    * Uploads the images that the server does not have yet, and returns every slot's thumbnail.
    * Returns an empty array after a failure or a cancellation; the selections are kept.
@@ -37,7 +37,7 @@ export function useImageSlots(initialThumbnails: (Thumbnail | undefined)[]): Ima
   // A ref, because a second tap can arrive before the first one has rendered.
   const isUploading = useRef(false);
 
-  function select(slotIndex: number, selection: ImageSelection): void {
+  function selectImage(slotIndex: number, selection: ImageSelection): void {
     reset();
     setSelections((current) =>
       current.map((item, index) => (index === slotIndex ? selection : item)),
@@ -85,8 +85,8 @@ export function useImageSlots(initialThumbnails: (Thumbnail | undefined)[]): Ima
 
   return {
     selections,
-    select,
-    reverse: () => setSelections((current) => [...current].reverse()),
+    selectImage,
+    swapSlots: () => setSelections((current) => [...current].reverse()),
     uploadSelections,
     uploadProgress: position && (position.index + progress) / position.count,
     uploadError: error,

@@ -43,11 +43,11 @@ export function CompareForm({ initialThumbnail }: { initialThumbnail?: Thumbnail
     if (thumbA && thumbB) request.start({ thumbAId: thumbA.id, thumbBId: thumbB.id, platform });
   }
 
-  function swapSlots(): void {
+  function handleSwap(): void {
     playHaptic('selection');
     // The suggestion follows slot A, and a swap must change nothing but the order.
     setPlatform(platform);
-    slots.reverse();
+    slots.swapSlots();
   }
 
   function renderSlot(index: number, label: string): ReactElement {
@@ -98,7 +98,7 @@ export function CompareForm({ initialThumbnail }: { initialThumbnail?: Thumbnail
             icon="swap-vertical"
             label="Swap A and B"
             disabled={!selectionA && !selectionB}
-            onPress={swapSlots}
+            onPress={handleSwap}
           />
         </View>
         {renderSlot(1, 'Option B')}

@@ -35,7 +35,7 @@ export function GradeForm({
   initialThumbnail,
   startsImmediately,
 }: GradeFormProps): ReactElement {
-  const { control, hasTypedText, slots, platform, setPlatform, request, submit } = useGradeForm(
+  const { control, hasTypedText, slots, platform, setPlatform, request, submitForm } = useGradeForm(
     config,
     initialThumbnail,
   );
@@ -46,7 +46,7 @@ export function GradeForm({
   const startGrading = useEffectEvent(() => {
     // Without the parameter, a restored route cannot spend a second grading.
     router.setParams({ start: undefined });
-    submit();
+    submitForm();
   });
   useEffect(() => {
     if (startsImmediately) startGrading();
@@ -82,7 +82,7 @@ export function GradeForm({
           label="Grade"
           icon="ribbon-outline"
           slots={slots}
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       }
     >

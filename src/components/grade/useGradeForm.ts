@@ -24,7 +24,7 @@ export interface GradeFormState {
   setPlatform: (platform: PlatformId) => void;
   request: AIRequest<GradeRequest>;
   /** Validates the text, uploads the image if the server lacks it, and starts the grading. */
-  submit: () => void;
+  submitForm: () => void;
 }
 
 export function useGradeForm(config: Config, initialThumbnail?: ThumbnailDetail): GradeFormState {
@@ -65,7 +65,7 @@ export function useGradeForm(config: Config, initialThumbnail?: ThumbnailDetail)
     request.start({ thumbnailId: thumbnail.id, platform, ...(brandNote && { brandNote }) });
   }
 
-  const submit = (): void => void handleSubmit(uploadAndGrade)();
+  const submitForm = (): void => void handleSubmit(uploadAndGrade)();
   return {
     control,
     hasTypedText: formState.isDirty,
@@ -73,6 +73,6 @@ export function useGradeForm(config: Config, initialThumbnail?: ThumbnailDetail)
     platform,
     setPlatform,
     request,
-    submit,
+    submitForm,
   };
 }

@@ -39,7 +39,7 @@ function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactE
   const { grade, thumbnail } = props;
   const { width: windowWidth } = useWindowDimensions();
   const cardRef = useRef<View>(null);
-  const { imageStatus, isSharing, attemptIndex, share, onImageDisplay, onImageError } =
+  const { imageStatus, isSharing, attemptIndex, shareCard, onImageDisplay, onImageError } =
     useScoreCardShare(cardRef, `score-${createFileName(thumbnail.title, grade.id, 'png')}`);
   const hasFailed = imageStatus === 'failed';
 
@@ -77,7 +77,7 @@ function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactE
               label={hasFailed ? 'Try again' : 'Share'}
               icon={hasFailed ? 'refresh' : 'share-outline'}
               loading={isSharing}
-              onPress={share}
+              onPress={shareCard}
             />
           </>
         }

@@ -15,12 +15,12 @@ export interface ScoreCardShare {
   isSharing: boolean;
   /** Changes when the image must load again; use it as the card's `key`. */
   attemptIndex: number;
-  share: () => void;
+  shareCard: () => void;
   onImageDisplay: () => void;
   onImageError: () => void;
 }
 
-/** Captures the card and opens the share sheet: once its image is displayed, and on each `share`. */
+/** Captures the card and opens the share sheet: once its image is displayed, and on each `shareCard`. */
 export function useScoreCardShare(
   cardRef: RefObject<View | null>,
   fileName: string,
@@ -38,7 +38,7 @@ export function useScoreCardShare(
     onError: () => showToast("Couldn't share your score card. Try again.", 'error'),
   });
 
-  function share(): void {
+  function shareCard(): void {
     if (imageStatus === 'displayed') {
       capture.mutate();
     } else {
@@ -58,7 +58,7 @@ export function useScoreCardShare(
     imageStatus,
     isSharing: imageStatus === 'loading' || capture.isPending,
     attemptIndex,
-    share,
+    shareCard,
     onImageDisplay,
     onImageError: () => setImageStatus('failed'),
   };

@@ -17,7 +17,7 @@ export interface ImageChooser {
 }
 
 /** Fills `slots` from the photo library or the gallery. */
-export function useImageChooser({ selections, select }: ImageSlots): ImageChooser {
+export function useImageChooser({ selections, selectImage }: ImageSlots): ImageChooser {
   const { pickImage, isPicking, permissionSheet } = useImagePicker(MAX_UPLOAD_DIMENSION);
   const [slotIndex, setSlotIndex] = useState(0);
   const [status, setStatus] = useState<'closed' | 'open' | 'closingForPicker'>('closed');
@@ -32,7 +32,7 @@ export function useImageChooser({ selections, select }: ImageSlots): ImageChoose
     if (status !== 'closingForPicker') return;
     setStatus('closed');
     const image = await pickImage();
-    if (image) select(slotIndex, { image });
+    if (image) selectImage(slotIndex, { image });
   }
 
   const chooserSheet = (
@@ -41,7 +41,7 @@ export function useImageChooser({ selections, select }: ImageSlots): ImageChoose
         visible={status === 'open'}
         excludedId={selections.find((_, index) => index !== slotIndex)?.thumbnail?.id}
         onSelectThumbnail={(thumbnail) => {
-          select(slotIndex, { thumbnail });
+          selectImage(slotIndex, { thumbnail });
           setStatus('closed');
         }}
         onSelectPhotos={() => setStatus('closingForPicker')}

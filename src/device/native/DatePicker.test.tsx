@@ -14,3 +14,13 @@ it('reports the selected date without the native event', () => {
 
   expect(onSelect).toHaveBeenCalledWith(selectedDate);
 });
+
+it('keeps its handlers across renders, so that the Android dialog is not reopened', () => {
+  const props = { label: 'From', value: new Date(2027, 0, 5) };
+  render(<DatePicker {...props} onSelect={jest.fn()} onDismiss={jest.fn()} />);
+  const { onValueChange, onDismiss } = screen.UNSAFE_getByType(DateTimePicker).props;
+
+  screen.rerender(<DatePicker {...props} onSelect={jest.fn()} onDismiss={jest.fn()} />);
+
+  expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject({ onValueChange, onDismiss });
+});

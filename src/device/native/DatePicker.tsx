@@ -1,18 +1,36 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+
+import { colors } from '@/theme';
 
 import type { DatePickerProps } from '../types';
 
-export function DatePicker({ label, onSelect, ...pickerProps }: DatePickerProps): ReactElement {
+export function DatePicker(props: DatePickerProps): ReactElement {
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+  // On Android a new handler reopens the dialog, which resets the day that the user has tapped.
+  const handlers = useMemo(
+    () => ({
+      onValueChange: (_event: unknown, date: Date) => latestProps.current.onSelect(date),
+      onDismiss: () => latestProps.current.onDismiss(),
+    }),
+    [],
+  );
+
   return (
     <DateTimePicker
-      {...pickerProps}
-      accessibilityLabel={label}
+      {...handlers}
+      accessibilityLabel={props.label}
+      value={props.value}
+      minimumDate={props.minimumDate}
+      maximumDate={props.maximumDate}
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       themeVariant="light"
-      onValueChange={(_event, date) => onSelect(date)}
+      accentColor={colors.accent}
     />
   );
 }
