@@ -20,7 +20,7 @@ export function useImagePicker(maxDimension: number): ImagePicker {
     mutationFn: () => device.pickImage(maxDimension),
     onError: (error) => {
       if (error instanceof PermissionDeniedError) return;
-      showToast("We couldn't open that image. Choose a JPG, PNG or WebP.", 'error');
+      showToast("That image is damaged or in a format we can't read. Choose another.", 'error');
     },
   });
 

@@ -20,6 +20,7 @@ import {
   type ButtonProps,
 } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useThumbnailExport } from '@/hooks/useThumbnailExport';
 import { formatDateTime } from '@/lib/format';
 import { radii, spacing } from '@/theme';
@@ -127,12 +128,13 @@ interface SaveButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
 
 function SaveButton({ thumbnail, ...buttonProps }: SaveButtonProps): ReactElement {
   const isOnline = useIsOnline();
+  const isNarrowWindow = useIsNarrowWindow();
   const { saveThumbnail, isSaving, permissionSheet } = useThumbnailExport();
   return (
     <>
       <Button
         {...buttonProps}
-        icon="download-outline"
+        icon={isNarrowWindow ? undefined : 'download-outline'}
         loading={isSaving}
         disabled={!isOnline}
         onPress={() => saveThumbnail(thumbnail)}

@@ -108,7 +108,7 @@ export function GradeForm({
         control={control}
         name="brandNote"
         label="Brand note"
-        placeholder="Bold yellow text, my face on the left…"
+        placeholder="Yellow text, my face on the left…"
         hint="Without a note, brand consistency scores how well the image holds together on its own."
         multiline
         characterLimit={config.limits.brandNoteLength}

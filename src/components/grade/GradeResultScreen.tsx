@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGrade } from '@/api/grades';
 import { useIsOnline } from '@/api/network';
@@ -24,6 +24,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatDateTime } from '@/lib/format';
 import { radii, spacing } from '@/theme';
 
@@ -31,9 +32,10 @@ import { CriteriaCard } from './CriteriaCard';
 import { GradeOverview } from './GradeOverview';
 
 const TITLE = 'Your grade';
-const MAX_IMAGE_HEIGHT = 260;
+const MAX_IMAGE_HEIGHT_FRACTION = 0.32;
 
 export function GradeResultScreen({ id }: { id: string }): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
   const gradeQuery = useGrade(id);
   const thumbnailQuery = useThumbnail(gradeQuery.data?.thumbnailId);
   const { data: grade } = gradeQuery;
@@ -50,7 +52,7 @@ export function GradeResultScreen({ id }: { id: string }): ReactElement {
     <Screen title={TITLE} footer={<ResultFooter grade={grade} />} contentStyle={styles.content}>
       <ThumbnailFrame
         thumbnail={thumbnail}
-        maxHeight={MAX_IMAGE_HEIGHT}
+        maxHeight={windowHeight * MAX_IMAGE_HEIGHT_FRACTION}
         badge={
           <View style={thumbnail.height > thumbnail.width && styles.portraitBadge}>
             <GradeBadge letter={grade.letter} score={grade.overall} size="large" animated />
@@ -111,6 +113,7 @@ function GradeMetadata({ grade }: { grade: Grade }): ReactElement {
 }
 
 function ResultFooter({ grade }: { grade: Grade }): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
       <QuotaCaption quota="gradings" />
@@ -126,7 +129,7 @@ function ResultFooter({ grade }: { grade: Grade }): ReactElement {
         />
         <Button
           label="Share score card"
-          icon="share-outline"
+          icon={isNarrowWindow ? undefined : 'share-outline'}
           onPress={() => router.push(`/score-card/${grade.id}`)}
         />
       </ButtonRow>

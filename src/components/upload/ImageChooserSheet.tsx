@@ -79,7 +79,7 @@ function ChooserList({
             <ListRow
               icon="images-outline"
               title="Choose from Photos"
-              subtitle="Any thumbnail, wherever it was made"
+              subtitle="A thumbnail made anywhere"
               onPress={onSelectPhotos}
             />
           </Card>
