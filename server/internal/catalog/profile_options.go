@@ -54,11 +54,6 @@ var Compositions = []Composition{
 	{"minimal", "Minimal", "Show one isolated subject on a plain backdrop, with generous negative space."},
 }
 
-// FindFont returns the font with the given ID.
-func FindFont(id string) (Font, bool) {
-	return findEntry(Fonts, func(font Font) bool { return font.ID == id })
-}
-
 // FindMood returns the mood with the given ID.
 func FindMood(id string) (Mood, bool) {
 	return findEntry(Moods, func(mood Mood) bool { return mood.ID == id })
