@@ -52,8 +52,8 @@ func DropDatabase(ctx context.Context, databaseURL string) error {
 // DeleteRedisKeys removes the keys and the queue of one REDIS_PREFIX.
 func DeleteRedisKeys(ctx context.Context, client *redis.Client, prefix string) error {
 	keys := client.Scan(ctx, 0, "*"+prefix+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+	for key := range keys.Vals(ctx) {
+		if err := client.Del(ctx, key).Err(); err != nil {
 			return err
 		}
 	}
