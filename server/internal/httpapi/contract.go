@@ -41,6 +41,9 @@ func loadRoutes() (map[string]*routers.Route, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI contract: %w", err)
 	}
+	// enforceContract authenticates. The validator's own security check would buffer every upload in memory.
+	contract.Security = nil
+
 	toGinPath := strings.NewReplacer("{", ":", "}", "")
 	routes := map[string]*routers.Route{}
 	for path, item := range contract.Paths.Map() {
@@ -109,7 +112,6 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Request: c.Request, PathParams: pathParameters, Route: route,
 		Options: &openapi3filter.Options{
 			ExcludeRequestBody: body == nil || body.Value.Content["application/json"] == nil,
-			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 			KeepValidatedValue: true,
 		},
 	})
