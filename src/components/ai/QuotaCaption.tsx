@@ -41,7 +41,6 @@ function describeExhaustion(
   if (!isExhausted || !resetsAt) {
     return undefined;
   }
-  return canUpgrade
-    ? `No ${quota} left. Upgrade, or get more on ${formatDate(resetsAt)}.`
-    : `No ${quota} left. They come back on ${formatDate(resetsAt)}.`;
+  const limitReached = `No ${quota} left until ${formatDate(resetsAt)}.`;
+  return canUpgrade ? `${limitReached} Tap to upgrade.` : limitReached;
 }

@@ -1,18 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Style, StyleId, StyleProfile } from '@/api/types';
 import { ProfilePreview } from '@/components/brand/ProfilePreview';
-import { FieldLabel } from '@/components/ui';
+import { FieldLabel, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/theme';
 import { ImageOption } from '@/components/options/ImageOption';
 
 import { STYLE_TILES } from './styleTiles';
 
 const TILE_ASPECT_RATIO = 16 / 9;
-/** Above this font scale, a third of the screen no longer fits the longest style name. */
-const TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface StyleGridProps {
   presets: Style[];
@@ -31,8 +29,7 @@ export function StyleGrid({
   onSelectStyle,
   onSelectProfile,
 }: StyleGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = fontScale > TWO_COLUMN_FONT_SCALE ? styles.wideCell : styles.cell;
+  const cellStyle = useIsLargeText() ? styles.wideCell : styles.cell;
   const selectedProfile = profiles.find(({ id }) => id === profileId);
   const selected = selectedProfile ?? presets.find(({ id }) => id === styleId);
 

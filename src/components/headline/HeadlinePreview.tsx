@@ -36,7 +36,7 @@ export function HeadlinePreview({ thumbnail, control }: HeadlinePreviewProps): R
     <View style={styles.container}>
       <ThumbnailFrame thumbnail={thumbnail} maxHeight={height * FRAME_HEIGHT_FRACTION}>
         {isChanged && (
-          <View aria-hidden style={StyleSheet.absoluteFill}>
+          <View aria-hidden style={styles.overlay}>
             <Image
               source={getImageSource(thumbnail.previewKey)}
               alt=""
@@ -104,6 +104,7 @@ function TextSketch({ position, text, isNarrow }: TextSketchProps): ReactElement
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.track },
   sketch: { flex: 1, padding: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   region: {
@@ -116,7 +117,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.textInverse,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.imageScrim,
   },
   sideRegion: { maxWidth: '85%' },
 });

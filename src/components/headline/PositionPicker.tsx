@@ -7,6 +7,7 @@ import { FieldLabel } from '@/components/ui';
 import type { PositionChoice } from '@/lib/headline';
 import { colors, spacing } from '@/theme';
 
+const MIN_TILE_WIDTH = 50;
 const OPTIONS: { position: PositionChoice; label: string }[] = [
   { position: 'left', label: 'Left' },
   { position: 'right', label: 'Right' },
@@ -32,7 +33,7 @@ export function PositionPicker({ value, onChange }: PositionPickerProps): ReactE
   return (
     <View style={styles.container}>
       <FieldLabel label="Position" />
-      <OptionTileGroup label="Position">
+      <OptionTileGroup label="Position" minTileWidth={MIN_TILE_WIDTH}>
         {OPTIONS.map(({ position, label }) => (
           <OptionTile
             key={position}

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STYLE_TILES } from '@/components/generate/styleTiles';
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, Text, Touchable, useIsLargeText, type IconName } from '@/components/ui';
 import { colors, radii, shadows, spacing } from '@/theme';
 
 export function HomeActions(): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <Touchable
@@ -17,18 +18,20 @@ export function HomeActions(): ReactElement {
         style={styles.hero}
       >
         <View style={styles.heroText}>
-          <Text variant="title" color="textInverse" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="title" color="textInverse">
             Generate
           </Text>
           <Text variant="bodySmall" color="textInverse">
             A thumbnail from just your title
           </Text>
         </View>
-        <View aria-hidden style={styles.heroFrame}>
-          <Image source={STYLE_TILES.travel} alt="" style={styles.heroImage} />
-        </View>
+        {!isLargeText && (
+          <View aria-hidden style={styles.heroFrame}>
+            <Image source={STYLE_TILES.travel} alt="" style={styles.heroImage} />
+          </View>
+        )}
       </Touchable>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.container : styles.row}>
         <ActionCard
           icon="ribbon-outline"
           title="Grade"
@@ -54,17 +57,16 @@ interface ActionCardProps {
 }
 
 function ActionCard({ icon, title, description, onPress }: ActionCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={description}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, !isLargeText && styles.rowCard]}
     >
       <Icon name={icon} size={24} color="accent" />
-      <Text variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
-        {title}
-      </Text>
+      <Text variant="subheading">{title}</Text>
       <Text variant="caption" color="textSecondary">
         {description}
       </Text>
@@ -85,9 +87,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.accent,
   },
-  heroText: { flex: 1 },
+  heroText: { flex: 1, minWidth: 140 },
   heroFrame: {
     width: '46%',
+    flexShrink: 1,
     padding: spacing.xs,
     borderRadius: radii.frame,
     backgroundColor: colors.surface,
@@ -96,8 +99,8 @@ const styles = StyleSheet.create({
   },
   heroImage: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.image },
   row: { flexDirection: 'row', gap: spacing.md },
+  rowCard: { flex: 1 },
   card: {
-    flex: 1,
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,

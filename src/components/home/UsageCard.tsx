@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Usage, UsageCounter } from '@/api/types';
 import {
@@ -12,13 +12,13 @@ import {
   SkeletonGroup,
   Text,
   Touchable,
+  useIsLargeText,
 } from '@/components/ui';
 import { useCurrentPlan } from '@/hooks/useCurrentPlan';
 import { formatDate } from '@/lib/format';
 import { spacing, type ColorName } from '@/theme';
 
 const WARNING_FRACTION = 0.8;
-const COUNT_WIDTH = 56;
 
 /** The period's usage bars. Pressing them opens the plans. */
 export function UsageCard({ usage }: { usage: Usage }): ReactElement {
@@ -54,17 +54,17 @@ export function UsageSkeleton(): ReactElement {
 }
 
 function UsageBar({ label, counter }: { label: string; counter: UsageCounter }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { usedCount, limit } = counter;
   const fraction = usedCount / limit;
 
   return (
     <View aria-label={`${label}: ${usedCount} of ${limit} used`} style={styles.row}>
-      <Text variant="bodySmall" style={{ width: `${Math.min(38 * fontScale, 60)}%` }}>
+      <Text variant="bodySmall" style={isLargeText ? styles.fullWidthLabel : styles.label}>
         {label}
       </Text>
       <ProgressBar value={fraction} color={getBarColor(fraction)} style={styles.bar} />
-      <Text variant="label" align="right" style={{ minWidth: COUNT_WIDTH * fontScale }}>
+      <Text variant="label" align="right" style={styles.count}>
         {`${usedCount}/${limit}`}
       </Text>
     </View>
@@ -80,7 +80,10 @@ function getBarColor(fraction: number): ColorName {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  label: { width: '40%' },
+  fullWidthLabel: { width: '100%' },
+  count: { minWidth: 60, paddingLeft: spacing.sm },
   bar: { flex: 1 },
   skeletonLine: { marginVertical: spacing.xs },
 });

@@ -1,24 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 export const OPTION_TILE_HEIGHT = 64;
-/** The narrowest window in which five equal tiles fit the longest label. */
-const MIN_EQUAL_TILES_WIDTH = 375;
+const GAP = spacing.xs;
 
 interface OptionTileGroupProps {
   label: string;
+  /** The width that the longest label needs at the default text size. */
+  minTileWidth: number;
   children: ReactNode;
 }
 
-/** A row of OptionTiles that wraps when their labels do not fit. */
-export function OptionTileGroup({ label, children }: OptionTileGroupProps): ReactElement {
+/** A screen-wide row of equal OptionTiles. It wraps if they would be under `minTileWidth`. */
+export function OptionTileGroup({
+  label,
+  minTileWidth,
+  children,
+}: OptionTileGroupProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const tileCount = Children.count(children);
+  const tileWidth = minTileWidth * fontScale;
+  const fitsOneRow = tileCount * (tileWidth + GAP) - GAP <= width - 2 * spacing.screen;
+  const cellStyle = fitsOneRow ? styles.cell : [styles.wrappedCell, { minWidth: tileWidth }];
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {children}
+      {Children.map(children, (child) => (
+        <View style={cellStyle}>{child}</View>
+      ))}
     </View>
   );
 }
@@ -32,8 +45,6 @@ interface OptionTileProps {
 }
 
 export function OptionTile({ label, selected, onPress, children }: OptionTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasEqualWidth = width / fontScale >= MIN_EQUAL_TILES_WIDTH;
   return (
     <Touchable
       role="radio"
@@ -43,7 +54,7 @@ export function OptionTile({ label, selected, onPress, children }: OptionTilePro
         playHaptic('selection');
         onPress();
       }}
-      style={[styles.tile, hasEqualWidth && styles.equalTile, selected && styles.selectedTile]}
+      style={[styles.tile, selected && styles.selectedTile]}
     >
       <View style={styles.glyph}>{children}</View>
       <Text variant="captionStrong" color={selected ? 'accent' : 'textSecondary'}>
@@ -54,20 +65,20 @@ export function OptionTile({ label, selected, onPress, children }: OptionTilePro
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  cell: { flex: 1 },
+  wrappedCell: { flexGrow: 1, flexBasis: '30%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: sizes.touchTarget,
     minHeight: OPTION_TILE_HEIGHT,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  equalTile: { flexBasis: 0 },
   selectedTile: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   glyph: { height: 28, justifyContent: 'center' },
 });

@@ -10,6 +10,7 @@ import { OPTION_TILE_HEIGHT, OptionTile, OptionTileGroup } from '@/components/op
 
 // Every outline has this area, so that no platform looks more important than another.
 const OUTLINE_AREA = 400;
+const MIN_TILE_WIDTH = 63;
 
 interface PlatformPickerProps {
   value: PlatformId | undefined;
@@ -32,7 +33,7 @@ export function PlatformPicker({
         detail={selected && formatDimensions(selected.width, selected.height)}
       />
       {platforms ? (
-        <OptionTileGroup label={label}>
+        <OptionTileGroup label={label} minTileWidth={MIN_TILE_WIDTH}>
           {platforms.map((platform) => (
             <OptionTile
               key={platform.id}

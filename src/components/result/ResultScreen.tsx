@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Thumbnail } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
@@ -23,11 +23,15 @@ import { FeedPreview, hasCompactFeed } from './FeedPreview';
 import { OtherPlatformRow } from './OtherPlatformRow';
 import { RemoveWatermarkRow } from './RemoveWatermarkRow';
 
+/** In a narrower window, the full label would stack the footer's buttons. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
 function showThumbnail({ id }: Thumbnail): void {
   router.setParams({ id });
 }
 
 export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
+  const { width } = useWindowDimensions();
   const { getPlatformName } = useCatalogNames();
   const { remainingCount } = useQuota('generations');
   const brandOptions = useBrandOptions();
@@ -81,7 +85,8 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
               onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
             />
             <Button
-              label="Save to Photos"
+              label={width < MIN_FULL_LABEL_WIDTH ? 'Save' : 'Save to Photos'}
+              aria-label="Save to Photos"
               icon="download-outline"
               loading={isSaving}
               onPress={() => saveThumbnail(thumbnail)}
