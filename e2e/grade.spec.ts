@@ -87,7 +87,7 @@ test('retrying an upload whose response was lost stores it once', async ({ page 
   await page.goto('/grade');
   await chooseFromPhotos(page, 'Thumbnail', await createPng(page));
   const session = await page.context().newCDPSession(page);
-  // page.route cannot replay a multipart body, so the response is dropped at the protocol level.
+  // Drops the response after the server has stored the upload.
   await session.send('Fetch.enable', {
     patterns: [{ urlPattern: '*/images', requestStage: 'Response' }],
   });

@@ -14,7 +14,7 @@ test('Share score card opens the share sheet with a PNG of the letter and score'
 
   await page.getByRole('button', { name: 'Share score card' }).click();
 
-  // Only the grade badge has this green, so its pixels show that the letter is in the file.
+  // Only the grade badge has this green, so its pixels show that the badge is in the file.
   const image = await inspectImage(getSharedImage(page), [0x25, 0x71, 0x4a]);
   expect(image).toMatchObject({ mimeType: 'image/png', width: 1080 });
   expect(image.pixelCount).toBeGreaterThan(5_000);
