@@ -2,15 +2,15 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
 import { Redis } from 'ioredis';
-import { Client } from 'pg';
+import { Client, defaults } from 'pg';
 
-const SOCKET_DIRECTORY = existsSync('/var/run/postgresql') ? '/var/run/postgresql' : '/tmp';
+// Like the server's driver, fill a URL's missing parts with the local socket and the OS user.
+defaults.host = existsSync('/var/run/postgresql') ? '/var/run/postgresql' : '/tmp';
+defaults.user = userInfo().username;
 
 /** Returns the URL of `databaseName` on the server in DATABASE_URL, or on the local socket. */
 export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(
-    process.env.DATABASE_URL ?? `postgres:///?host=${SOCKET_DIRECTORY}&user=${userInfo().username}`,
-  );
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
   url.pathname = `/${databaseName}`;
   return url.toString();
 }
