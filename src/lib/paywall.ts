@@ -10,8 +10,8 @@ interface PaywallCopy {
 
 const FEATURE_COPY = {
   watermark: {
-    title: 'Lose the watermark',
-    message: 'Paid plans have no watermark, and remove it from thumbnails you already made.',
+    title: 'No watermark',
+    message: 'Paid plans leave it off, and remove it from thumbnails you already made.',
   },
   profiles: {
     title: 'Stay on brand',

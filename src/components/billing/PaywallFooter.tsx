@@ -34,7 +34,7 @@ function selectAction({ billing, selectedPlan }: PaywallFooterProps): FooterActi
       label: `${subscription ? 'Switch' : 'Subscribe'} to ${selectedPlan.name}`,
       terms: subscription
         ? `${formatPrice(price)}, in place of your current plan.`
-        : `Renews at ${formatPrice(price)} with fresh limits. Cancel any time.`,
+        : `Limits are per ${price.interval}. Renews at ${formatPrice(price)} until you cancel.`,
       plan: selectedPlan,
     };
   }

@@ -28,8 +28,8 @@ export function BrandLockedState({ reason }: { reason: BrandPaywallReason }): Re
   const { height } = useWindowDimensions();
   return (
     <LockedState
-      title="Make every thumbnail yours"
-      message="With Pro, your colors, fonts and logo go into every thumbnail you generate."
+      title="Make it your own"
+      message="With Pro, every thumbnail gets your colors, fonts and logo."
       onUpgrade={() => router.push({ pathname: '/paywall', params: { reason } })}
     >
       <View style={styles.preview}>

@@ -75,6 +75,7 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
           );
         })}
       </OptionScroller>
+      {error?.message ? <FieldError message={error.message} /> : null}
       <View style={styles.hexRow}>
         <TextField
           ref={hexInputRef}
@@ -101,7 +102,6 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
           style={styles.addButton}
         />
       </View>
-      {error?.message ? <FieldError message={error.message} /> : null}
     </View>
   );
 }

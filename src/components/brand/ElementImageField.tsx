@@ -51,7 +51,7 @@ export function ElementImageField({
               Choose an image
             </Text>
             <Text variant="caption" color="textSecondary" align="center">
-              {fileRule}. Transparency is kept.
+              {`${fileRule}.\nTransparency is kept.`}
             </Text>
           </View>
         )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { TextField } from '@/components/ui';
-import { countCharacters } from '@/lib/text';
+import { countCharacters, getLengthError } from '@/lib/text';
 
 interface NameFieldProps {
   placeholder: string;
@@ -22,7 +22,7 @@ export function NameField({ placeholder, maxLength }: NameFieldProps): ReactElem
       label="Name"
       placeholder={placeholder}
       counter={`${countCharacters(value)}/${maxLength}`}
-      error={fieldState.error?.message}
+      error={getLengthError(value, maxLength) ?? fieldState.error?.message}
       returnKeyType="done"
       value={value}
       onChangeText={onChange}

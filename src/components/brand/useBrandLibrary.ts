@@ -1,7 +1,8 @@
-import { useMe } from '@/api/account';
+import { useUsage } from '@/api/account';
 import { useElements, useProfiles } from '@/api/brand';
 import { useConfig } from '@/api/config';
 import type { Config, Element, StyleProfile } from '@/api/types';
+import { useCurrentPlan } from '@/hooks/useCurrentPlan';
 import { combinePendingQueries } from '@/lib/combinePendingQueries';
 
 export interface BrandLibrary {
@@ -20,21 +21,22 @@ interface BrandLibraryState {
 }
 
 export function useBrandLibrary(): BrandLibraryState {
-  const me = useMe();
+  const usage = useUsage();
+  const plan = useCurrentPlan();
   const config = useConfig();
   const profiles = useProfiles();
   const elements = useElements();
-  const queries = [me, config, profiles, elements];
+  const queries = [usage, config, profiles, elements];
 
   return {
-    library: me.data &&
+    library: plan &&
       config.data &&
       profiles.data &&
       elements.data && {
         config: config.data,
         profiles: profiles.data,
         elements: elements.data,
-        canEdit: config.data.plans.some((plan) => plan.id === me.data.plan && plan.hasProFeatures),
+        canEdit: plan.hasProFeatures,
       },
     pendingQuery: combinePendingQueries(queries),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
