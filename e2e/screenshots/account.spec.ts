@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Subscription } from '../../src/api/types';
 import { API_ORIGIN, captureScreen, createEmail, expect, signUp, test } from '../support';
-import { getCodeField, requestCode, submitEmail } from '../support/signIn';
+import { getCodeField, openProviderPage, requestCode, submitEmail } from '../support/signIn';
 
 async function openWelcome(page: Page) {
   await page.goto('/');
@@ -39,6 +39,15 @@ test('welcome offline', async ({ page, context }) => {
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'welcome-offline');
+});
+
+test('welcome after a failed social sign-in', async ({ page }) => {
+  await openWelcome(page);
+  const providerPage = await openProviderPage(page, 'Google');
+  await providerPage.getByRole('checkbox', { name: 'Email is verified' }).uncheck();
+  await providerPage.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'welcome-social-failure');
 });
 
 test('welcome after expiry', async ({ page }) => {

@@ -34,6 +34,7 @@ export function SocialButtons(): ReactElement | null {
       <Text variant="caption" color="textSecondary" align="center">
         or continue with
       </Text>
+      {signIn.isError && <SocialError error={signIn.error} provider={signIn.variables} />}
       <ButtonRow>
         {providers.map((provider) => (
           <Button
@@ -48,7 +49,6 @@ export function SocialButtons(): ReactElement | null {
           />
         ))}
       </ButtonRow>
-      {signIn.isError && <SocialError error={signIn.error} provider={signIn.variables} />}
     </FadeIn>
   );
 }

@@ -2,20 +2,16 @@ import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import type { StyleId } from '@/api/types';
+import { STYLE_TILES } from '@/components/generate/styleTiles';
 import { GradeBadge } from '@/components/score';
 import { ThumbnailFrame } from '@/components/thumbnail';
 import { FadeIn } from '@/components/ui';
 
-const IMAGES = {
-  gaming: require('../../../assets/styles/gaming.jpg'),
-  food: require('../../../assets/styles/food.jpg'),
-  cinematic: require('../../../assets/styles/cinematic.jpg'),
-};
-
 const DESIGN_WIDTH = 390;
 const DESIGN_HEIGHT = 320;
 /** The window height that the title, the form and the system bars need. */
-const RESERVED_HEIGHT = 440;
+const RESERVED_HEIGHT = 400;
 const MIN_SCALE = 0.42;
 const MAX_SCALE = 1.1;
 
@@ -48,7 +44,7 @@ export function WelcomeCollage(): ReactElement {
 
 interface SampleProps {
   index: number;
-  styleId: keyof typeof IMAGES;
+  styleId: StyleId;
   rotation: number;
   style: ViewStyle;
   badge?: ReactNode;
@@ -58,7 +54,7 @@ function Sample({ index, styleId, rotation, style, badge }: SampleProps): ReactE
   return (
     <FadeIn index={index} style={style}>
       <ThumbnailFrame rotation={rotation} tape={Boolean(badge)} badge={badge}>
-        <Image source={IMAGES[styleId]} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={STYLE_TILES[styleId]} alt="" style={StyleSheet.absoluteFill} />
       </ThumbnailFrame>
     </FadeIn>
   );

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBilling, useOpenBillingPortal } from '@/api/billing';
-import { useConfig } from '@/api/config';
 import { describeError } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Usage } from '@/api/types';
 import { Card, Divider, ListRow, showToast, Text } from '@/components/ui';
+import { useCurrentPlan } from '@/hooks/useCurrentPlan';
 import { spacing } from '@/theme';
 
 import { describeRenewal } from './describeRenewal';
@@ -17,7 +17,7 @@ const ALLOWANCES = ['generations', 'gradings', 'comparisons'] as const;
 export function PlanCard({ usage }: { usage: Usage }): ReactElement {
   const billing = useBilling();
   const subscription = billing.data?.subscription;
-  const planName = useConfig().data?.plans.find((plan) => plan.id === usage.plan)?.name;
+  const planName = useCurrentPlan()?.name;
   const isStarter = usage.plan === 'starter';
   // Without the billing state, a paid plan may still have a subscription to manage.
   const hasPortal = billing.data ? subscription !== undefined : !isStarter && !billing.isLoading;
