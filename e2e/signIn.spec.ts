@@ -102,7 +102,7 @@ test('refuses a social account without a verified email', async ({ page }) => {
   await providerPage.getByRole('checkbox', { name: 'Email is verified' }).uncheck();
   await providerPage.getByRole('button', { name: 'Continue' }).click();
 
-  await expect(page.getByRole('alert')).toContainText('no verified email');
+  await expect(page.getByRole('alert')).toContainText("isn't verified");
   await expectWelcome(page);
 });
 

@@ -12,7 +12,7 @@ export default function WelcomeScreen(): ReactElement {
     <Screen
       header="none"
       keyboardClearance={sizes.control}
-      offlineMessage="You're offline. Reconnect to sign in."
+      offlineMessage="You're offline. Connect to sign in."
     >
       <WelcomeCollage />
       <WelcomeHeading />

@@ -59,8 +59,8 @@ const DESCRIPTIONS: Record<ErrorDescription['code'], Omit<ErrorDescription, 'cod
     isRetryable: false,
   },
   email_unverified: {
-    title: 'That account has no verified email',
-    message: 'Sign in with an emailed code instead.',
+    title: 'That email isn't verified',
+    message: 'Use an emailed code instead.',
     isRetryable: false,
   },
   quota_exceeded: {

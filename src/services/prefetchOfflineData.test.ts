@@ -1,6 +1,15 @@
+import { QueryObserver } from '@tanstack/react-query';
+
+import { analyticsQuery } from '@/api/analytics';
 import { queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
-import { buildThumbnail, buildThumbnailDetail, createFakeDevice, stubApi } from '@/test';
+import {
+  buildThumbnail,
+  buildThumbnailDetail,
+  createFakeDevice,
+  failWithNetworkError,
+  stubApi,
+} from '@/test';
 
 import { prefetchOfflineData } from './prefetchOfflineData';
 
@@ -17,6 +26,17 @@ it('caches analytics', async () => {
   await runPrefetch();
 
   expect(queryClient.getQueryData(queryKeys.analytics)).toMatchObject({ gradeCount: 0 });
+});
+
+it("leaves a mounted screen's failed query alone", async () => {
+  stubApi({ 'GET /analytics': failWithNetworkError });
+  const observer = new QueryObserver(queryClient, analyticsQuery);
+  observer.subscribe(() => undefined);
+  await observer.refetch();
+
+  await runPrefetch();
+
+  expect(observer.getCurrentResult().isError).toBe(true);
 });
 
 it("caches a thumbnail's preview", async () => {

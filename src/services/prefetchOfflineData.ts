@@ -1,3 +1,5 @@
+import type { FetchQueryOptions, QueryKey } from '@tanstack/react-query';
+
 import { meQuery, usageQuery } from '@/api/account';
 import { analyticsQuery } from '@/api/analytics';
 import { configQuery } from '@/api/config';
@@ -17,10 +19,10 @@ export async function prefetchOfflineData(
   signal: AbortSignal,
 ): Promise<void> {
   await Promise.all([
-    queryClient.prefetchQuery(configQuery),
-    queryClient.prefetchQuery(meQuery),
-    queryClient.prefetchQuery(usageQuery),
-    queryClient.prefetchQuery(analyticsQuery),
+    prefetchIfInactive(configQuery),
+    prefetchIfInactive(meQuery),
+    prefetchIfInactive(usageQuery),
+    prefetchIfInactive(analyticsQuery),
   ]);
 
   for (const thumbnail of thumbnails) {
@@ -33,4 +35,12 @@ export async function prefetchOfflineData(
       isCurrent || queryClient.fetchQuery({ ...query, staleTime: 0 }),
     ]);
   }
+}
+
+/** A mounted screen manages its own query; a prefetch would turn its error state into a skeleton. */
+async function prefetchIfInactive<Data, Key extends QueryKey>(
+  options: FetchQueryOptions<Data, Error, Data, Key>,
+): Promise<void> {
+  const isActive = queryClient.getQueryCache().find({ queryKey: options.queryKey })?.isActive();
+  if (!isActive) await queryClient.prefetchQuery(options);
 }

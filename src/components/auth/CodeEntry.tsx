@@ -48,7 +48,7 @@ export function CodeEntry({ email }: { email: string }): ReactElement {
   return (
     <Screen
       title="Check your email"
-      offlineMessage="You're offline. Reconnect to sign in."
+      offlineMessage="You're offline. Connect to sign in."
       footer={
         <Button
           label={failure && !isCodeRejected ? 'Retry' : 'Sign in'}

@@ -15,7 +15,15 @@ export function AccountCard({ user: { email, createdAt } }: { user: User }): Rea
         </Text>
       </View>
       <View style={styles.details}>
-        <Text variant="bodyStrong">{email}</Text>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
+          {email}
+        </Text>
         <Text variant="caption" color="textSecondary">
           Joined {format(createdAt, 'MMMM yyyy')}
         </Text>
