@@ -59,7 +59,7 @@ const DESCRIPTIONS: Record<ErrorDescription['code'], Omit<ErrorDescription, 'cod
     isRetryable: false,
   },
   email_unverified: {
-    title: 'That email isn't verified',
+    title: "That email isn't verified",
     message: 'Use an emailed code instead.',
     isRetryable: false,
   },
