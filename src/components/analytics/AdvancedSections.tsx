@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AdvancedMetrics, Criterion } from '@/api/types';
 import { FeedbackCard, ScoreBar } from '@/components/score';
-import { Text } from '@/components/ui';
+import { Text, useIsLargeText } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { formatCount } from '@/lib/format';
 import { CRITERION_LABELS } from '@/lib/scores';
@@ -25,17 +25,22 @@ const CRITERION_TIPS: Record<Criterion, string> = {
 /** The analytics that need Pro. */
 export function AdvancedSections({ metrics }: { metrics: AdvancedMetrics }): ReactElement {
   const { getPlatformName, getStyleName } = useCatalogNames();
+  const isStacked = useIsLargeText();
   const [weakest] = metrics.weakestCriteria;
 
   return (
     <View style={styles.sections}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.sections : styles.row}>
         <WinRateCard
           winRate={metrics.winRate}
           gradedThumbnailCount={metrics.gradedThumbnailCount}
         />
         {weakest && (
-          <FeedbackCard tone="suggestion" title="Work on this" style={styles.suggestion}>
+          <FeedbackCard
+            tone="suggestion"
+            title="Work on this"
+            style={!isStacked && styles.suggestion}
+          >
             <Text variant="label">{`${CRITERION_LABELS[weakest.criterion]} · ${weakest.average}`}</Text>
             <Text variant="bodySmall">
               {`Your lowest average lately. ${CRITERION_TIPS[weakest.criterion]}`}
@@ -80,6 +85,6 @@ export function AdvancedSections({ metrics }: { metrics: AdvancedMetrics }): Rea
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  suggestion: { flexGrow: 8, flexBasis: 120 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  suggestion: { flex: 1 },
 });

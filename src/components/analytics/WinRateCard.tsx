@@ -62,7 +62,7 @@ export function WinRateCard({ winRate, gradedThumbnailCount }: WinRateCardProps)
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', justifyContent: 'center', padding: spacing.md, flexGrow: 1 },
+  card: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,

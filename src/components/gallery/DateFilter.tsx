@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 

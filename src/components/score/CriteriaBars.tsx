@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CRITERIA, type CriterionKey } from '@/lib/scores';
@@ -6,19 +6,16 @@ import { spacing } from '@/theme';
 
 import { ScoreBar } from './ScoreBar';
 
-interface CriteriaBarsProps extends Omit<
-  ComponentProps<typeof ScoreBar>,
-  'label' | 'score' | 'detail'
-> {
+interface CriteriaBarsProps {
   grade: Record<CriterionKey, number>;
 }
 
 /** One ScoreBar for each of a grade's six criteria. */
-export function CriteriaBars({ grade, ...barProps }: CriteriaBarsProps): ReactElement {
+export function CriteriaBars({ grade }: CriteriaBarsProps): ReactElement {
   return (
     <View style={styles.list}>
       {CRITERIA.map(({ key, label }) => (
-        <ScoreBar key={key} label={label} score={grade[key]} {...barProps} />
+        <ScoreBar key={key} label={label} score={grade[key]} />
       ))}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar, Text } from '@/components/ui';
+import { ProgressBar, Text, useIsLargeText } from '@/components/ui';
 import { getScoreColor } from '@/lib/scores';
 import { spacing } from '@/theme';
 
@@ -11,21 +11,10 @@ interface ScoreBarProps {
   score: number;
   /** Secondary text after the label, such as "12 grades". */
   detail?: string;
-  /** Uses the colors for a dark surface. */
-  inverse?: boolean;
-  animated?: boolean;
-  allowFontScaling?: boolean;
 }
 
-export function ScoreBar({
-  label,
-  score,
-  detail,
-  inverse = false,
-  animated,
-  allowFontScaling,
-}: ScoreBarProps): ReactElement {
-  const textProps = { color: inverse ? 'textInverse' : 'text', allowFontScaling } as const;
+export function ScoreBar({ label, score, detail }: ScoreBarProps): ReactElement {
+  const isStacked = useIsLargeText();
   return (
     <View
       accessible
@@ -35,20 +24,18 @@ export function ScoreBar({
       aria-valuemax={100}
       aria-valuenow={score}
       aria-valuetext={[`${score} out of 100`, detail].filter(Boolean).join(', ')}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
     >
-      <Text variant="bodySmall" {...textProps} style={styles.label}>
+      <Text
+        variant="bodySmall"
+
+        style={isStacked ? styles.stackedLabel : styles.label}
+      >
         {label}
         {detail ? <Text variant="caption" color="textSecondary">{`  ${detail}`}</Text> : null}
       </Text>
-      <ProgressBar
-        value={score / 100}
-        color={getScoreColor(score, inverse)}
-        trackColor={inverse ? 'inverseTrack' : 'track'}
-        animated={animated}
-        style={styles.bar}
-      />
-      <Text variant="label" {...textProps} align="right" style={styles.score}>
+      <ProgressBar value={score / 100} color={getScoreColor(score)} style={styles.bar} />
+      <Text variant="label" align="right" style={styles.score}>
         {score}
       </Text>
     </View>
@@ -56,8 +43,10 @@ export function ScoreBar({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  stackedRow: { flexWrap: 'wrap' },
   label: { width: '42%', minWidth: 126 },
+  stackedLabel: { width: '100%' },
   bar: { flex: 1 },
   score: { minWidth: 26 },
 });

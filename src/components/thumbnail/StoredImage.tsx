@@ -15,14 +15,10 @@ interface StoredImageProps {
   /** The accessible name. Without it the image is decorative. */
   label?: string;
   contentFit?: ImageContentFit;
-  /** When false, the image appears without a fade, as a view capture needs. */
-  animated?: boolean;
   /** When false, the image is decoded at full resolution, for zooming. */
   allowDownscaling?: boolean;
   blurRadius?: number;
   style?: StyleProp<ViewStyle>;
-  onLoad?: () => void;
-  onError?: () => void;
 }
 
 /** Displays an image from the API, through the disk cache. */
@@ -56,12 +52,9 @@ interface ImageLayerProps extends Omit<StoredImageProps, 'previewKey' | 'label' 
 function ImageLayer({
   imageKey,
   contentFit = 'cover',
-  animated = true,
   allowDownscaling,
   blurRadius,
   showsFailure,
-  onLoad,
-  onError,
 }: ImageLayerProps): ReactElement | null {
   const isOnline = useIsOnline();
   const isMotionReduced = useReducedMotion();
@@ -83,15 +76,9 @@ function ImageLayer({
       contentFit={contentFit}
       allowDownscaling={allowDownscaling}
       blurRadius={blurRadius}
-      transition={animated && !isMotionReduced ? durations.short : 0}
-      onLoad={() => {
-        setFailedAttemptId(undefined);
-        onLoad?.();
-      }}
-      onError={() => {
-        setFailedAttemptId(attemptId);
-        onError?.();
-      }}
+      transition={isMotionReduced ? 0 : durations.short}
+      onLoad={() => setFailedAttemptId(undefined)}
+      onError={() => setFailedAttemptId(attemptId)}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { GradeSummary, Thumbnail } from '@/api/types';
 import { GradeBadge } from '@/components/score';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, useIsLargeText } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { describeLetter } from '@/lib/scores';
 import { colors, radii, shadows, spacing } from '@/theme';
@@ -44,6 +44,7 @@ export const ThumbnailCard = memo(function ThumbnailCard({
   style,
 }: ThumbnailCardProps): ReactElement {
   const { getPlatformName } = useCatalogNames();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const detail = subtitle ?? getPlatformName(thumbnail.platform);
   const gradeLabel = grade ? `grade ${describeLetter(grade.letter)}` : 'not graded';
   const aspectRatio = thumbnail.width / thumbnail.height;
@@ -70,10 +71,10 @@ export const ThumbnailCard = memo(function ThumbnailCard({
       </View>
       <View style={styles.caption}>
         <View style={styles.captionText}>
-          <Text variant="captionStrong" numberOfLines={1}>
+          <Text variant="captionStrong" numberOfLines={lineCount}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {detail}
           </Text>
         </View>

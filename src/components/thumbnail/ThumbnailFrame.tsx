@@ -35,10 +35,6 @@ interface ThumbnailFrameProps {
   maxHeight?: number;
   /** Overhangs the bottom-right corner. */
   badge?: ReactNode;
-  /** When false, the image appears without a fade. */
-  animated?: boolean;
-  onLoad?: () => void;
-  onError?: () => void;
   onPress?: () => void;
   /** The accessible name of the `onPress` action. */
   pressLabel?: string;
@@ -57,9 +53,6 @@ export function ThumbnailFrame({
   rotation = 0,
   maxHeight,
   badge,
-  animated,
-  onLoad,
-  onError,
   onPress,
   pressLabel = 'View full screen',
   style,
@@ -76,9 +69,6 @@ export function ThumbnailFrame({
             imageKey={thumbnail.imageKey}
             previewKey={thumbnail.previewKey}
             label={getThumbnailTitle(thumbnail)}
-            animated={animated}
-            onLoad={onLoad}
-            onError={onError}
             style={StyleSheet.absoluteFill}
           />
         )}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '@/theme';
@@ -13,8 +13,6 @@ interface EmptyStateProps {
   title: string;
   message: string;
   icon?: IconName;
-  /** Replaces the drawn frames. */
-  illustration?: ReactNode;
   actionLabel?: string;
   actionIcon?: IconName;
   onAction?: () => void;
@@ -24,14 +22,13 @@ export function EmptyState({
   title,
   message,
   icon = 'sparkles',
-  illustration,
   actionLabel,
   actionIcon,
   onAction,
 }: EmptyStateProps): ReactElement {
   return (
     <FadeIn style={styles.container}>
-      {illustration ?? <FramesIllustration icon={icon} />}
+      <FramesIllustration icon={icon} />
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>

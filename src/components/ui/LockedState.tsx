@@ -9,7 +9,6 @@ import { StatusCard } from './StatusCard';
 interface LockedStateProps {
   title: string;
   message: string;
-  actionLabel?: string;
   onUpgrade: () => void;
   /** A non-interactive preview of the feature, shown above the prompt. */
   children?: ReactNode;
@@ -18,7 +17,6 @@ interface LockedStateProps {
 export function LockedState({
   title,
   message,
-  actionLabel = 'Upgrade to Pro',
   onUpgrade,
   children,
 }: LockedStateProps): ReactElement {
@@ -30,7 +28,7 @@ export function LockedState({
         </View>
       ) : null}
       <StatusCard icon="lock-closed" title={title} message={message} style={styles.prompt}>
-        <Button label={actionLabel} onPress={onUpgrade} />
+        <Button label="Upgrade to Pro" onPress={onUpgrade} />
       </StatusCard>
     </View>
   );

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
 
 // Headings are already large, so they scale less than body text, as the system's own do.
-const LARGE_FONT_SIZE = 22;
+const LARGE_FONT_SIZE = 19;
 const MAX_LARGE_FONT_SCALE = 1.4;
 const MAX_FONT_SCALE = 2;
 
