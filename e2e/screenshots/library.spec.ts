@@ -40,6 +40,16 @@ test('gallery', async ({ page, context }) => {
   await captureState(page, 'gallery-custom-dates', 'Apply dates');
 });
 
+test('gallery after a failed refresh', async ({ page }) => {
+  await (await signUp(page)).generateThumbnail();
+  await page.goto('/gallery');
+  await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('My first vlog'));
+  await page.route(`${API_ORIGIN}/thumbnails`, (route) => route.abort());
+
+  await page.reload();
+  await captureState(page, 'gallery-refresh-error', "Couldn't refresh");
+});
+
 test('thumbnail detail', async ({ page, context }) => {
   const account = await signUp(page, 'pro');
   const [newest, other, portrait] = await populateGallery(account);

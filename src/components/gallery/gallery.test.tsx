@@ -48,11 +48,11 @@ describe('Gallery', () => {
   });
 
   it('invites the first generation when it is empty', async () => {
-    const app = await renderApp('/gallery');
+    await renderApp('/gallery');
 
     await pressButton('Make my first thumbnail');
 
-    expect(app.getPathname()).toBe('/generate');
+    expect(await screen.findByLabelText('Video title')).toBeOnTheScreen();
   });
 
   it('loads again on Retry after a failure', async () => {

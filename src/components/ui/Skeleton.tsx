@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { View, type DimensionValue, type ViewProps } from 'react-native';
+import {
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useLoopProgress } from '@/lib/motion';
@@ -12,6 +18,7 @@ interface SkeletonProps {
   height?: DimensionValue;
   aspectRatio?: number;
   radius?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A block in the shape of content that is loading. */
@@ -20,10 +27,14 @@ export function Skeleton({
   height,
   aspectRatio,
   radius = radii.image,
+  style,
 }: SkeletonProps): ReactElement {
   return (
     <View
-      style={{ width, height, aspectRatio, borderRadius: radius, backgroundColor: colors.track }}
+      style={[
+        { width, height, aspectRatio, borderRadius: radius, backgroundColor: colors.track },
+        style,
+      ]}
     />
   );
 }
