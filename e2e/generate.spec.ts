@@ -136,10 +136,9 @@ test('Make for another platform fills in Generate with the title as typed', asyn
   await getGenerateButton(page).click();
 
   await expect(page.getByText('TikTok · 1080 × 1920').first()).toBeVisible();
-  await expect.poll(() => account.listThumbnails()).toMatchObject([
-    { title, platform: 'tiktok', styleId: 'vlog' },
-    { platform: 'youtube' },
-  ]);
+  await expect
+    .poll(() => account.listThumbnails())
+    .toMatchObject([{ title, platform: 'tiktok', styleId: 'vlog' }, { platform: 'youtube' }]);
 });
 
 test('Remove watermark is free after an upgrade', async ({ page }) => {
