@@ -61,13 +61,19 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
       'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
       'no-restricted-imports': [
         'error',
         {
           patterns: [
             {
-              regex: '^(@expo/vector-icons|@expo-google-fonts/[^/]+)$',
-              message: 'The package root bundles all of its fonts. Import the one in use.',
+              regex: '^(@expo/vector-icons|@expo-google-fonts/[^/]+|date-fns)$',
+              message: 'The package root adds the whole package to the bundle. Import a subpath.',
             },
           ],
         },
