@@ -5,16 +5,17 @@ import (
 	"crypto/hmac"
 	"crypto/rand"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"math/big"
 	"strings"
 	"time"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm/clause"
 
 	"thumbstamp/server/internal/apperror"
+	"thumbstamp/server/internal/mail"
 	"thumbstamp/server/internal/ratelimit"
 	"thumbstamp/server/internal/text"
 	"thumbstamp/server/internal/user"
@@ -34,13 +35,13 @@ type SignInCode struct {
 	ExpiresAt    time.Time
 }
 
-// SendCode emails a new code, which replaces the previous one.
+// SendCode emails a new code. The previous one stays valid unless the mail server accepts the message.
 func (s *Service) SendCode(ctx context.Context, email, clientAddress string) error {
 	email, err := user.NormalizeEmail(email)
 	if err != nil {
 		return err
 	}
-	if err := s.Limiter.Consume(ctx, ratelimit.SignInsPerAddress, clientAddress); err != nil {
+	if err := s.Limiter.ConsumeSignIn(ctx, clientAddress); err != nil {
 		return err
 	}
 	if err := s.Limiter.Consume(ctx, ratelimit.CodesPerEmail, email); err != nil {
@@ -52,12 +53,19 @@ func (s *Service) SendCode(ctx context.Context, email, clientAddress string) err
 		return fmt.Errorf("generate sign-in code: %w", err)
 	}
 	code := fmt.Sprintf("%06d", number)
-	row := SignInCode{Email: email, CodeHash: s.hashCode(email, code), ExpiresAt: s.Now().Add(codeLifetime)}
-	if err := s.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
-		return fmt.Errorf("store sign-in code: %w", err)
+	err = s.Mail.SendSignInCode(ctx, email, code)
+	if errors.Is(err, mail.ErrUnknownRecipient) {
+		return apperror.NewInvalidField("email", "names a mailbox or domain that does not exist")
 	}
-	if err := s.Mail.SendSignInCode(ctx, email, code); err != nil {
+	if err != nil {
 		return apperror.Wrap(err, apperror.ServiceUnavailable, "the sign-in email could not be sent")
+	}
+
+	// The code is sent, so it must be stored even if the client has disconnected.
+	db := s.DB.WithContext(context.WithoutCancel(ctx))
+	row := SignInCode{Email: email, CodeHash: s.hashCode(email, code), ExpiresAt: s.Now().Add(codeLifetime)}
+	if err := db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
+		return fmt.Errorf("store sign-in code: %w", err)
 	}
 	return nil
 }
@@ -98,8 +106,25 @@ func (s *Service) hashCode(email, code string) []byte {
 	return hash.Sum(nil)
 }
 
-// normalizeCode removes the separators of a pasted code and converts full-width digits.
+// normalizeCode removes the separators of a pasted code and converts the digits of any script to ASCII.
 func normalizeCode(code string) string {
-	isSeparator := func(character rune) bool { return text.IsInvisible(character) || unicode.Is(unicode.Dash, character) }
-	return strings.Join(strings.FieldsFunc(norm.NFKC.String(code), isSeparator), "")
+	return strings.Map(func(character rune) rune {
+		switch {
+		case text.IsInvisible(character), unicode.Is(unicode.Dash, character):
+			return -1
+		case unicode.IsDigit(character):
+			return convertDigit(character)
+		default:
+			return character
+		}
+	}, code)
+}
+
+// convertDigit relies on Unicode encoding decimal digits only in consecutive runs from 0 to 9.
+func convertDigit(digit rune) rune {
+	zero := digit
+	for unicode.IsDigit(zero - 1) {
+		zero--
+	}
+	return '0' + (digit-zero)%10
 }

@@ -4,9 +4,12 @@ package mail
 import (
 	"context"
 	"embed"
+	"errors"
 	"fmt"
 	htmltemplate "html/template"
 	netmail "net/mail"
+	"slices"
+	"strings"
 	texttemplate "text/template"
 	"time"
 
@@ -14,6 +17,13 @@ import (
 )
 
 const sendTimeout = 10 * time.Second
+
+// ErrUnknownRecipient reports that the address's mailbox or domain does not exist.
+var ErrUnknownRecipient = errors.New("unknown recipient")
+
+// unknownRecipientCodes are the enhanced status codes (RFC 3463, RFC 7505) that blame the recipient's address. A
+// plain 550 can also mean that the relay refuses this server.
+var unknownRecipientCodes = []string{"5.1.1", "5.1.2", "5.1.3", "5.1.10"}
 
 var (
 	//go:embed templates
@@ -102,7 +112,16 @@ func (s *SMTPSender) SendSignInCode(ctx context.Context, email, code string) err
 	}
 
 	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send sign-in code: %w", err)
+		return convertSendError(err, email)
 	}
 	return nil
+}
+
+// convertSendError removes the recipient's address from err, which is logged.
+func convertSendError(err error, email string) error {
+	description := strings.ReplaceAll(err.Error(), email, "[recipient]")
+	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok && slices.Contains(unknownRecipientCodes, sendErr.EnhancedStatusCode()) {
+		return fmt.Errorf("send sign-in code: %w: %s", ErrUnknownRecipient, description)
+	}
+	return fmt.Errorf("send sign-in code: %s", description)
 }

@@ -84,6 +84,16 @@ func TestSendSignInCodeReportsRejectedRecipientWithoutTheCode(t *testing.T) {
 	assert.NotContains(t, err.Error(), "042917")
 }
 
+func TestSendSignInCodeKeepsTheAddressOutOfItsError(t *testing.T) {
+	t.Parallel()
+	config, _ := smtptest.Start(t)
+
+	err := createSender(t, config).SendSignInCode(t.Context(), smtptest.RejectedRecipient, "042917")
+
+	require.Error(t, err)
+	assert.NotContains(t, err.Error(), smtptest.RejectedRecipient)
+}
+
 func TestSendSignInCodeRejectsHeadersInTheAddress(t *testing.T) {
 	t.Parallel()
 	config, received := smtptest.Start(t)

@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/sha256"
 	"fmt"
+	"net/netip"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
@@ -13,7 +14,11 @@ import (
 	"thumbstamp/server/internal/apperror"
 )
 
-const day = 24 * time.Hour
+const (
+	day = 24 * time.Hour
+	// ipv6NetworkBits is the prefix length of the smallest network that a provider assigns to one subscriber.
+	ipv6NetworkBits = 64
+)
 
 // Limit allows a burst of Count events, which refills evenly over Period.
 type Limit struct {
@@ -50,6 +55,14 @@ func (l *Limiter) Consume(ctx context.Context, limit Limit, subject string) erro
 		return newLimitError(limit, result.RetryAfter)
 	}
 	return err
+}
+
+// ConsumeSignIn counts one sign-in from clientAddress. The addresses of one IPv6 network count as one.
+func (l *Limiter) ConsumeSignIn(ctx context.Context, clientAddress string) error {
+	if address, err := netip.ParseAddr(clientAddress); err == nil && address.Unmap().Is6() {
+		clientAddress = netip.PrefixFrom(address, ipv6NetworkBits).Masked().String()
+	}
+	return l.Consume(ctx, SignInsPerAddress, clientAddress)
 }
 
 // Check returns a RateLimited error if no event is left, and counts nothing.

@@ -98,7 +98,7 @@ func (s *Service) StartSignIn(ctx context.Context, providerID, returnURL, client
 	if err := s.ReturnURLs.Validate(returnURL); err != nil {
 		return Authorization{}, err
 	}
-	if err := s.Limiter.Consume(ctx, ratelimit.SignInsPerAddress, clientAddress); err != nil {
+	if err := s.Limiter.ConsumeSignIn(ctx, clientAddress); err != nil {
 		return Authorization{}, err
 	}
 	metadata, err := selected.getMetadata(ctx)

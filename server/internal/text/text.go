@@ -53,8 +53,12 @@ func (r Rule) Normalize(value string) (string, error) {
 
 // IsInvisible reports whether character is whitespace or has no width.
 func IsInvisible(character rune) bool {
-	return unicode.In(character,
-		unicode.White_Space, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
+	return unicode.IsSpace(character) || IsZeroWidth(character)
+}
+
+// IsZeroWidth reports whether character is a format character, a variation selector or a filler.
+func IsZeroWidth(character rune) bool {
+	return unicode.In(character, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
 }
 
 func isLineBreak(character rune) bool {

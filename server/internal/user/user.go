@@ -4,6 +4,7 @@ package user
 import (
 	"errors"
 	"net/mail"
+	"regexp"
 	"strings"
 	"time"
 
@@ -18,6 +19,10 @@ import (
 )
 
 const maxEmailBytes = 254
+
+// emailPattern excludes what RFC 5322 allows but no user's address has: Unicode spaces, a domain literal, or a
+// domain without a dot.
+var emailPattern = regexp.MustCompile(`^\PZ+@[^\pZ\[]+\.\PZ+$`)
 
 // User is an account. PeriodStart and PeriodEnd are the billing cycle of a paid plan, and nil on Starter.
 type User struct {
@@ -45,12 +50,12 @@ func (u User) RequirePro(feature string) error {
 	return nil
 }
 
-// NormalizeEmail returns the lower-case address without the invisible characters around it.
+// NormalizeEmail returns the lower-case address without surrounding whitespace and zero-width characters.
 func NormalizeEmail(email string) (string, error) {
-	normalized := norm.NFC.String(strings.ToLower(strings.TrimFunc(email, text.IsInvisible)))
+	visible := strings.TrimSpace(strings.Join(strings.FieldsFunc(email, text.IsZeroWidth), ""))
+	normalized := norm.NFC.String(strings.ToLower(visible))
 	address, err := mail.ParseAddress(normalized)
-	_, domain, _ := strings.Cut(normalized, "@")
-	if err != nil || address.Address != normalized || !strings.Contains(domain, ".") || len(normalized) > maxEmailBytes {
+	if err != nil || address.Address != normalized || !emailPattern.MatchString(normalized) || len(normalized) > maxEmailBytes {
 		return "", apperror.NewInvalidField("email", "is not an address of the form name@example.com")
 	}
 	return normalized, nil

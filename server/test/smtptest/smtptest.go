@@ -56,7 +56,7 @@ func (s *smtpSession) Mail(from string, _ *smtp.MailOptions) error {
 
 func (s *smtpSession) Rcpt(to string, _ *smtp.RcptOptions) error {
 	if to == RejectedRecipient {
-		return &smtp.SMTPError{Code: 550, Message: "mailbox unavailable"}
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "mailbox unavailable"}
 	}
 	s.envelope.To = to
 	return nil
