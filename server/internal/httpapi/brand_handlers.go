@@ -8,7 +8,6 @@ import (
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/brand"
-	"thumbstamp/server/internal/render"
 )
 
 func (h *handler) ListProfiles(ctx context.Context, _ api.ListProfilesRequestObject) (api.ListProfilesResponseObject, error) {
@@ -42,7 +41,7 @@ func (h *handler) ListElements(ctx context.Context, _ api.ListElementsRequestObj
 
 func (h *handler) CreateElement(ctx context.Context, request api.CreateElementRequestObject) (api.CreateElementResponseObject, error) {
 	var element brand.Element
-	err := useUploadForm(request.Body, render.MaxElementBytes, func(form uploadForm) error {
+	err := useUploadForm(request.Body, func(form uploadForm) error {
 		isDefaultOn, err := strconv.ParseBool(cmp.Or(form.GetValue("defaultOn"), "false"))
 		if err != nil {
 			return apperror.NewInvalidField("defaultOn", "is neither true nor false")

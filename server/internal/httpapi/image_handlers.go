@@ -5,7 +5,6 @@ import (
 	"context"
 
 	"thumbstamp/server/api"
-	"thumbstamp/server/internal/render"
 	"thumbstamp/server/internal/thumbnail"
 )
 
@@ -14,7 +13,7 @@ const imageCacheControl = "private, max-age=31536000, immutable"
 
 func (h *handler) UploadImage(ctx context.Context, request api.UploadImageRequestObject) (api.UploadImageResponseObject, error) {
 	var uploaded thumbnail.Thumbnail
-	err := useUploadForm(request.Body, render.MaxUploadBytes, func(form uploadForm) (err error) {
+	err := useUploadForm(request.Body, func(form uploadForm) (err error) {
 		uploaded, err = h.Thumbnails.CreateFromUpload(ctx, getUser(ctx).ID, thumbnail.Upload{
 			File: form.File, Platform: form.GetValue("platform"), Title: form.GetValue("title"),
 			IdempotencyKey: dereference(request.Params.IdempotencyKey),

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"errors"
 	"fmt"
+	"io/fs"
 	"mime/multipart"
 
 	"thumbstamp/server/internal/apperror"
@@ -18,8 +19,11 @@ type uploadForm struct {
 }
 
 // useUploadForm reads the body, passes it to function, and removes its temporary files.
-func useUploadForm(reader *multipart.Reader, maxFileBytes int64, function func(uploadForm) error) (err error) {
+func useUploadForm(reader *multipart.Reader, function func(uploadForm) error) (err error) {
 	form, err := reader.ReadForm(maxFormMemory)
+	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError {
+		return apperror.Wrap(err, apperror.ServiceUnavailable, "the upload could not be written to the temporary directory")
+	}
 	if err != nil {
 		return convertRequestError(err)
 	}
@@ -28,9 +32,6 @@ func useUploadForm(reader *multipart.Reader, maxFileBytes int64, function func(u
 	headers := form.File["file"]
 	if len(headers) != 1 {
 		return apperror.NewInvalidField("file", "expected 1 file part, received %d", len(headers))
-	}
-	if size := headers[0].Size; size > maxFileBytes {
-		return apperror.New(apperror.PayloadTooLarge, "file size %d exceeds limit %d bytes", size, maxFileBytes)
 	}
 	file, err := headers[0].Open()
 	if err != nil {

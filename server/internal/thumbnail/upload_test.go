@@ -4,6 +4,7 @@ import (
 	"image"
 	"image/color"
 	"net/http"
+	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -55,6 +56,16 @@ func TestUploadSizeLimitIsExact(t *testing.T) {
 
 	client.PostFile("/images", file[:render.MaxUploadBytes], youtubeFields).RequireStatus(http.StatusCreated)
 	client.PostFile("/images", file, youtubeFields).RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
+}
+
+func TestUploadWithoutATemporaryDirectoryIsAServerError(t *testing.T) {
+	client := apitest.Start(t).CreateUser(plan.Starter)
+	missingDirectory := filepath.Join(t.TempDir(), "missing")
+	t.Setenv("TMPDIR", missingDirectory)
+
+	response := client.PostFile("/images", make([]byte, 2<<20), youtubeFields)
+
+	assert.NotContains(t, response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable).Message, missingDirectory)
 }
 
 func TestUploadWithoutAPlatformNamesTheField(t *testing.T) {
