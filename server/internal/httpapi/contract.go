@@ -13,6 +13,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/apperror"
@@ -34,6 +35,9 @@ var contentLimits = map[string]int64{
 	"POST /elements":        render.MaxElementBytes,
 	"POST /billing/webhook": 1 << 20,
 }
+
+// uuidFormat adds a format that the validator does not check by default.
+var uuidFormat = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 
 // loadRoutes indexes the contract's operations by method and Gin path.
 func loadRoutes() (map[string]*routers.Route, error) {
@@ -112,23 +116,31 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Request: c.Request, PathParams: pathParameters, Route: route,
 		Options: &openapi3filter.Options{
 			ExcludeRequestBody: body == nil || body.Value.Content["application/json"] == nil,
-			KeepValidatedValue: true,
+			// Handlers then receive the validated value; a second decode would match field names in any case.
+			KeepValidatedValue:      true,
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{uuidFormat},
 		},
 	})
-	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		return apperror.NewInvalidField(findInvalidField(err, schemaErr), "%s", schemaErr.Reason)
-	}
-	return err
+	return nameInvalidField(err)
 }
 
-func findInvalidField(err error, schemaErr *openapi3.SchemaError) string {
-	if requestErr, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestErr.Parameter != nil {
-		return requestErr.Parameter.Name
+// nameInvalidField converts a validator's error about one parameter or property. It returns any other unchanged.
+func nameInvalidField(err error) error {
+	requestErr, isRequestErr := errors.AsType[*openapi3filter.RequestError](err)
+	schemaErr, isSchemaErr := errors.AsType[*openapi3.SchemaError](err)
+	isParameterErr := isRequestErr && requestErr.Parameter != nil
+	switch {
+	case isParameterErr && isSchemaErr:
+		return apperror.NewInvalidField(requestErr.Parameter.Name, "%s", schemaErr.Reason)
+	case isParameterErr:
+		return apperror.NewInvalidField(requestErr.Parameter.Name, "%v", requestErr.Err)
+	case isSchemaErr && len(schemaErr.JSONPointer()) > 0:
+		return apperror.NewInvalidField(schemaErr.JSONPointer()[0], "%s", schemaErr.Reason)
+	case isSchemaErr:
+		return apperror.NewInvalidField("body", "%s", schemaErr.Reason)
+	default:
+		return err
 	}
-	if pointer := schemaErr.JSONPointer(); len(pointer) > 0 {
-		return pointer[0]
-	}
-	return "body"
 }
 
 // getIdentity returns the identity that enforceContract stored for a non-public operation.

@@ -75,6 +75,30 @@ func TestMalformedJSONIsAnInvalidRequest(t *testing.T) {
 	response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
+func TestValueOfTheWrongFormIsNamed(t *testing.T) {
+	t.Parallel()
+	client := apitest.Start(t).CreateUser(plan.Starter)
+
+	for field, response := range map[string]apitest.Response{
+		"thumbnailId": client.Post("/grades", map[string]string{"thumbnailId": "7", "platform": "youtube"}),
+		"id":          client.Get("/thumbnails/7"),
+		"limit":       client.Get("/thumbnails?limit=ten"),
+		"returnUrl":   client.Get("/billing/return?outcome=closed"),
+	} {
+		body := response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		assert.Equal(t, &field, body.Field, body.Message)
+	}
+}
+
+func TestFieldNameInAnotherCaseCannotBypassValidation(t *testing.T) {
+	t.Parallel()
+	client := apitest.Start(t).CreateUser(plan.Starter)
+
+	response := client.Post("/thumbnails/generate", map[string]string{"title": "Title", "platform": "youtube", "STYLEID": "unknown"})
+
+	assert.Equal(t, new("styleId"), response.RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest).Field)
+}
+
 func TestUnknownPathHasACodedError(t *testing.T) {
 	t.Parallel()
 
