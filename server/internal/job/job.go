@@ -18,6 +18,9 @@ import (
 	"thumbstamp/server/internal/ratelimit"
 )
 
+// maxUnfinishedCount bounds a list that failures, which use no quota, would otherwise grow all day.
+const maxUnfinishedCount = 100
+
 // Status is the state of a job and of the thumbnail that it generates.
 type Status string
 
@@ -101,10 +104,10 @@ func (r *Runner) Register(action plan.Action, handler Handler) {
 	r.handlers[action] = handler
 }
 
-// ListUnfinished returns the user's pending and failed jobs of one action, newest first.
+// ListUnfinished returns the user's newest pending and failed jobs of one action, newest first.
 func (r *Runner) ListUnfinished(ctx context.Context, userID uuid.UUID, action plan.Action) ([]Job, error) {
 	var jobs []Job
-	err := r.DB.WithContext(ctx).Order("created_at DESC").
+	err := r.DB.WithContext(ctx).Order("created_at DESC").Limit(maxUnfinishedCount).
 		Find(&jobs, "user_id = ? AND action = ? AND status <> 'ready'", userID, action).Error
 	if err != nil {
 		return nil, fmt.Errorf("list unfinished jobs: %w", err)

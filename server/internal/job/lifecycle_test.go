@@ -157,6 +157,23 @@ func TestDismissedFailureLeavesTheList(t *testing.T) {
 	assert.Empty(t, client.ListUnfinishedGenerations())
 }
 
+func TestUnfinishedListHoldsTheNewestHundred(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	server.AI.SetMode(fake.AIModeError)
+	client := server.CreateUser(plan.Starter)
+	newest := client.PostGeneration().RequireError(http.StatusBadGateway, api.ErrorCodeAiUnavailable)
+	require.NoError(t, server.DB.Exec(`
+		INSERT INTO jobs SELECT gen_random_uuid(), user_id, action, copy_number, request, payload, reservation_id, deadline,
+			status, stage, error_code, created_at - interval '1 hour'
+		FROM jobs, generate_series(1, 100) AS copy_number`).Error)
+
+	unfinished := client.ListUnfinishedGenerations()
+
+	require.Len(t, unfinished, 100)
+	assert.Equal(t, *newest.ThumbnailID, unfinished[0].ThumbnailID)
+}
+
 func TestFailuresArePurgedAfterADay(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)
