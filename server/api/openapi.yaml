@@ -207,7 +207,7 @@ paths:
   /generations:
     get:
       operationId: listUnfinishedGenerations
-      summary: Lists running generations and the last day's failed ones, newest first.
+      summary: Lists up to 100 running generations and failed ones of the last day, newest first.
       description: Resend `request` with `idempotencyKey` to await or retry one. Delete a failed one's thumbnail to dismiss it.
       responses:
         '200':
@@ -258,6 +258,7 @@ paths:
     post:
       operationId: createThumbnailVersion
       summary: Draws another headline on a generated thumbnail's background, watermarked by the current plan. Free.
+      description: Removing only the watermark counts as no edit, and a repeated removal returns the same thumbnail.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/VersionRequest' } } }
@@ -355,7 +356,7 @@ paths:
       parameters:
         - name: timeZone
           in: query
-          description: The IANA time zone that defines months. The default is UTC.
+          description: The IANA time zone, or an offset such as `GMT+05:30`, that defines months. The default is UTC.
           schema: { type: string }
       responses:
         '200':

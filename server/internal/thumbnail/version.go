@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/database"
@@ -30,54 +31,76 @@ func (s *Service) CreateVersion(ctx context.Context, account user.User, id uuid.
 	if err != nil {
 		return Thumbnail{}, err
 	}
-	db := s.DB.WithContext(ctx)
-	version, err := TakeReady(db, account.ID, id)
+	original, err := TakeReady(s.DB.WithContext(ctx), account.ID, id)
 	if err != nil {
 		return Thumbnail{}, err
 	}
-	if version.BackgroundID == nil {
+	if original.BackgroundID == nil {
 		return Thumbnail{}, apperror.New(apperror.Conflict, "thumbnail %s was uploaded, so it has no editable headline", id)
 	}
-	source, err := takeEditableBackground(db, account.ID, *version.BackgroundID)
-	if err != nil {
+
+	version := original
+	version.ID, version.CreatedAt = uuid.New(), s.Now()
+	version.Headline, version.HeadlinePosition = headline, cmp.Or(request.Position, original.HeadlinePosition)
+	version.Watermarked = plan.Get(account.Plan).IsWatermarked
+	addedEditCount := 1
+	if isWatermarkRemoval(original, version) {
+		// The edit limit must not keep a watermark on a paying user's image. The derived ID allows one such copy.
+		version.ID, addedEditCount = uuid.NewSHA1(original.ID, []byte("without watermark")), 0
+		if existing, err := s.Get(ctx, account.ID, version.ID); apperror.GetCode(err) != apperror.NotFound {
+			return existing, err
+		}
+	}
+	if err := s.renderAndStoreVersion(ctx, version, addedEditCount); err != nil {
 		return Thumbnail{}, err
+	}
+	return s.Get(ctx, account.ID, version.ID)
+}
+
+func isWatermarkRemoval(original, version Thumbnail) bool {
+	return original.Watermarked && !version.Watermarked &&
+		version.Headline == original.Headline && version.HeadlinePosition == original.HeadlinePosition
+}
+
+func (s *Service) renderAndStoreVersion(ctx context.Context, version Thumbnail, addedEditCount int) error {
+	db := s.DB.WithContext(ctx)
+	source, err := takeEditableBackground(db, version, addedEditCount)
+	if err != nil {
+		return err
 	}
 	sourceFiles := media.Files{}
 	for _, key := range source.listImageKeys() {
-		if sourceFiles[key], err = s.Media.Read(ctx, account.ID, key); err != nil {
-			return Thumbnail{}, err
+		if sourceFiles[key], err = s.Media.Read(ctx, version.UserID, key); err != nil {
+			return err
 		}
 	}
-
-	version.ID, version.CreatedAt = uuid.New(), s.Now()
-	version.Headline, version.HeadlinePosition = headline, cmp.Or(request.Position, version.HeadlinePosition)
-	version.Watermarked = plan.Get(account.Plan).IsWatermarked
 	result, err := s.Renderer.RenderThumbnail(ctx, version.buildRenderRequest(source, sourceFiles))
 	if err != nil {
-		return Thumbnail{}, err
+		return err
 	}
 	files := media.Files{}
 	version.attachImage(result, files)
-	return version, s.Media.SaveWithRow(ctx, account.ID, files, func() error { return storeVersion(db, version) })
+	return s.Media.SaveWithRow(ctx, version.UserID, files, func() error { return storeVersion(db, version, addedEditCount) })
 }
 
-func storeVersion(db *gorm.DB, version Thumbnail) error {
+func storeVersion(db *gorm.DB, version Thumbnail, addedEditCount int) error {
 	return user.RunLocked(db, version.UserID, func(tx *gorm.DB, _ user.User) error {
 		// The background may have been deleted or edited during the render.
-		source, err := takeEditableBackground(tx, version.UserID, *version.BackgroundID)
+		source, err := takeEditableBackground(tx, version, addedEditCount)
 		if err != nil {
 			return err
 		}
-		if err := tx.Model(&source).Update("edit_count", source.EditCount+1).Error; err != nil {
+		if err := tx.Model(&source).Update("edit_count", source.EditCount+addedEditCount).Error; err != nil {
 			return err
 		}
-		return tx.Create(&version).Error
+		// If a simultaneous watermark removal wins, this one's files are left to the orphan sweep.
+		return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&version).Error
 	})
 }
 
-func takeEditableBackground(db *gorm.DB, userID, id uuid.UUID) (background, error) {
-	source, err := database.TakeOwned[background](db, "background", userID, id)
-	if err == nil && source.EditCount >= MaxHeadlineEdits {
+func takeEditableBackground(db *gorm.DB, version Thumbnail, addedEditCount int) (background, error) {
+	source, err := database.TakeOwned[background](db, "background", version.UserID, *version.BackgroundID)
+	if err == nil && source.EditCount+addedEditCount > MaxHeadlineEdits {
 		return background{}, apperror.New(apperror.Conflict, "the limit of %d headline edits per generation is reached", MaxHeadlineEdits)
 	}
 	return source, err

@@ -77,6 +77,31 @@ func TestEditLimitIsExactUnderConcurrency(t *testing.T) {
 	assert.Len(t, server.ListFiles(), 5)
 }
 
+func TestWatermarkCanBeRemovedAtTheEditLimit(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	client := server.CreateUser(plan.Starter)
+	original := client.Generate(apitest.NewGenerateRequest())
+	require.NoError(t, server.DB.Exec("UPDATE backgrounds SET edit_count = ?", thumbnail.MaxHeadlineEdits).Error)
+	server.SetPlan(client, plan.Creator)
+
+	assert.False(t, client.CreateVersion(original, original.Headline).Watermarked)
+	client.PostVersion(original, "Another headline").RequireStatus(http.StatusConflict)
+}
+
+func TestRepeatedWatermarkRemovalReturnsTheSameVersion(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	client := server.CreateUser(plan.Starter)
+	original := client.Generate(apitest.NewGenerateRequest())
+	server.SetPlan(client, plan.Creator)
+
+	first, second := client.CreateVersion(original, original.Headline), client.CreateVersion(original, original.Headline)
+
+	assert.Equal(t, first, second)
+	assert.Len(t, server.ListFiles(), 5)
+}
+
 func TestUploadHasNoEditableHeadline(t *testing.T) {
 	t.Parallel()
 	client := apitest.Start(t).CreateUser(plan.Starter)
