@@ -2,9 +2,10 @@ package typeset
 
 import (
 	"slices"
-	"unicode"
 
 	"github.com/go-text/typesetting/language"
+
+	usertext "thumbstamp/server/internal/text"
 )
 
 const (
@@ -81,16 +82,12 @@ func findCoveringFont(fontIDs []string, runes []rune) (string, bool) {
 		parsedFont := fontLoaders[fontID]()
 		isMissing := func(character rune) bool {
 			glyphID, found := parsedFont.NominalGlyph(character)
-			return (!found || glyphID == 0) && !isInvisible(character)
+			// The shaper hides a zero-width character that the font lacks.
+			return (!found || glyphID == 0) && !usertext.IsZeroWidth(character)
 		}
 		if !slices.ContainsFunc(runes, isMissing) {
 			return fontID, true
 		}
 	}
 	return "", false
-}
-
-// isInvisible reports whether the shaper hides character when a font lacks it.
-func isInvisible(character rune) bool {
-	return unicode.In(character, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
 }

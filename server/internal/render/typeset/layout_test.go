@@ -91,6 +91,7 @@ func TestLayoutTreatsUntidyTextAsCleanText(t *testing.T) {
 		"One\r\n\r\ntwo\x00":   "One\ntwo",
 		"\u202Eabc \u200B":     "abc",
 		"𝐁𝐨𝐥𝐝":                 "Bold",
+		"\u3164One\u2800two":   "One two",
 	}
 	for untidy, clean := range cases {
 		assert.Equal(t, layOut(t, clean, "poppins"), layOut(t, untidy, "poppins"), "%q", untidy)

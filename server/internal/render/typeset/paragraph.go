@@ -10,6 +10,8 @@ import (
 	"golang.org/x/text/cases"
 	textlanguage "golang.org/x/text/language"
 	"golang.org/x/text/unicode/norm"
+
+	usertext "thumbstamp/server/internal/text"
 )
 
 // grapheme is a user-perceived character: the unit of font selection, bidi ordering and line breaking.
@@ -65,7 +67,7 @@ func newParagraph(text string, uppercase bool) paragraph {
 // normalizeLines returns the visible lines of text in NFC, with single spaces and without control characters.
 func normalizeLines(text string, uppercase bool) []string {
 	var characters strings.Builder
-	for _, character := range strings.ToValidUTF8(text, "") {
+	for _, character := range symbolReplacer.Replace(strings.ToValidUTF8(text, "")) {
 		switch {
 		case unicode.IsSpace(character):
 			characters.WriteRune(character)
@@ -84,7 +86,7 @@ func normalizeLines(text string, uppercase bool) []string {
 	var lines []string
 	for line := range strings.Lines(norm.NFC.String(text)) {
 		words := slices.DeleteFunc(strings.Fields(line), func(word string) bool {
-			return strings.TrimFunc(word, isInvisible) == ""
+			return strings.TrimFunc(word, usertext.IsZeroWidth) == ""
 		})
 		if len(words) > 0 {
 			lines = append(lines, strings.Join(words, " "))
@@ -92,6 +94,14 @@ func normalizeLines(text string, uppercase bool) []string {
 	}
 	return lines
 }
+
+// symbolReplacer substitutes a similar character for the symbols and blank fillers that titles often hold but no
+// bundled font has. One of them would otherwise remove the whole headline.
+var symbolReplacer = strings.NewReplacer(
+	"➜", "→", "➔", "→", "➤", "→", "⟶", "→", "►", "▶", "◄", "◀",
+	"✗", "×", "✘", "×", "✕", "×", "✦", "★", "⋆", "★", "✧", "☆", "✩", "☆", "☐", "□",
+	"\u2800", " ", "\u3164", " ", "\uFFA0", " ",
+)
 
 // styledLetters are the mathematical alphabets that people paste as bold or script text. No bundled font has them,
 // so they are drawn as plain letters.

@@ -124,6 +124,15 @@ func TestLayoutFitsOneHundredEmoji(t *testing.T) {
 	requireInsideArea(t, block, createOptions("bangers").Area)
 }
 
+func TestLayoutDrawsCommonSymbolsThatNoFontHas(t *testing.T) {
+	for _, symbol := range "➜➔➤⟶►◄✗✘✕✦✧✩⋆☐" {
+		block, err := typeset.Layout("A "+string(symbol)+" B", createOptions("poppins"))
+
+		require.NoError(t, err, string(symbol))
+		assert.Len(t, listGlyphs(block), 3, string(symbol))
+	}
+}
+
 func TestLayoutReportsTextThatNoFontCovers(t *testing.T) {
 	_, err := typeset.Layout("Hello ሰላም", createOptions("poppins"))
 
