@@ -24,11 +24,6 @@ func deleteAccount(client *apitest.Client) {
 	client.Delete("/account").RequireStatus(http.StatusNoContent)
 }
 
-func uploadImage(t *testing.T, client *apitest.Client, fill color.Color) api.Thumbnail {
-	t.Helper()
-	return client.Upload(apitest.EncodePNG(t, 64, 36, fill), "youtube")
-}
-
 // createUserWithEveryRecord returns a user who has used every feature that stores something.
 func createUserWithEveryRecord(t *testing.T, server *apitest.Server) *apitest.Client {
 	t.Helper()
@@ -36,17 +31,12 @@ func createUserWithEveryRecord(t *testing.T, server *apitest.Server) *apitest.Cl
 	client.Subscribe(plan.Pro)
 	client.SignInSocially("apple", client.User.Email).RequireStatus(http.StatusOK)
 	client.Post("/auth/code", map[string]any{"email": client.User.Email}).RequireStatus(http.StatusNoContent)
-	client.Post("/profiles", map[string]any{
-		"name": "Channel", "colors": []string{"#FF8800"}, "fonts": []string{"anton"}, "mood": "calm", "composition": "centered",
-	}).RequireStatus(http.StatusCreated)
-	client.PostFile("/elements", apitest.EncodePNG(t, 32, 32, color.Black),
-		map[string]string{"name": "Logo", "kind": "logo", "defaultOn": "true"}).RequireStatus(http.StatusCreated)
+	client.CreateProfile()
+	client.CreateElement(api.ElementKindLogo, true)
 	client.Generate(apitest.NewGenerateRequest())
-	client.Post("/comparisons", map[string]any{
-		"thumbAId": uploadImage(t, client, color.White).ID, "thumbBId": uploadImage(t, client, color.Black).ID, "platform": "youtube",
-	}).RequireStatus(http.StatusCreated)
+	client.CreateComparison(client.UploadColor(color.White), client.UploadColor(color.Black))
 	server.AI.SetMode(fake.AIModeRefusal)
-	client.Post("/thumbnails/generate", apitest.NewGenerateRequest()).RequireStatus(http.StatusUnprocessableEntity)
+	client.PostGeneration().RequireStatus(http.StatusUnprocessableEntity)
 	return client
 }
 
@@ -83,7 +73,7 @@ func TestErasureStartsWithoutWaitingForTheSchedule(t *testing.T) {
 	server := apitest.Start(t)
 	client := server.CreateUser(plan.Starter)
 	client.Subscribe(plan.Pro)
-	uploadImage(t, client, color.White)
+	client.UploadColor(color.White)
 
 	deleteAccount(client)
 
@@ -97,7 +87,7 @@ func TestErasureKeepsOtherUsersData(t *testing.T) {
 	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
 	client, otherClient := server.CreateUser(plan.Starter), server.CreateUser(plan.Starter)
 	otherClient.Subscribe(plan.Pro)
-	uploadImage(t, otherClient, color.White)
+	otherClient.UploadColor(color.White)
 	expected := listReferences(t, server, otherClient.User)
 
 	deleteAccount(client)
@@ -124,7 +114,7 @@ func TestErasureCancelsTheSubscriptionAfterAProviderOutage(t *testing.T) {
 	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
 	client := server.CreateUser(plan.Starter)
 	client.Subscribe(plan.Pro)
-	uploadImage(t, client, color.White)
+	client.UploadColor(color.White)
 	server.Hosted.Checkout.SetUnavailable(true)
 	deleteAccount(client)
 	require.Error(t, runFinalErasure(t, server))
@@ -190,7 +180,7 @@ func TestErasureRemovesFilesThatARunningJobWritesLater(t *testing.T) {
 	worker := server.StartPeer(apitest.WithRole(config.RoleWorker), func(dependencies *app.Dependencies) { dependencies.Images = store })
 	client := server.CreateUser(plan.Starter)
 	responses := make(chan apitest.Response, 1)
-	go func() { responses <- client.Post("/thumbnails/generate", apitest.NewGenerateRequest()) }()
+	go func() { responses <- client.PostGeneration() }()
 	apitest.WaitUntil(t, "the job is writing its files", store.isWriting.Load)
 
 	deleteAccount(client)

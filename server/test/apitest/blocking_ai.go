@@ -35,3 +35,10 @@ func (b *BlockingAI) GenerateImage(ctx context.Context, request ai.ImageRequest)
 	<-b.released
 	return b.Client.GenerateImage(context.WithoutCancel(ctx), request)
 }
+
+// GradeImages implements ai.Client, and blocks as GenerateImage does.
+func (b *BlockingAI) GradeImages(ctx context.Context, requests ...ai.GradeRequest) ([]ai.Assessment, error) {
+	b.Started <- struct{}{}
+	<-b.released
+	return b.Client.GradeImages(context.WithoutCancel(ctx), requests...)
+}

@@ -177,3 +177,16 @@ func Decode[T any](response Response, expectedStatus int) T {
 	require.NoError(response.t, json.Unmarshal(response.Body, &body))
 	return body
 }
+
+// CountStatuses sends requestCount requests at once and returns how often each status came back.
+func CountStatuses(requestCount int, send func(index int) Response) map[int]int {
+	statuses := make(chan int)
+	for index := range requestCount {
+		go func() { statuses <- send(index).Status }()
+	}
+	counts := map[int]int{}
+	for range requestCount {
+		counts[<-statuses]++
+	}
+	return counts
+}

@@ -1,19 +1,10 @@
 package apitest
 
 import (
-	"context"
-	"image/color"
 	"net/http"
 
 	"thumbstamp/server/api"
-	"thumbstamp/server/internal/ai"
 )
-
-// UploadColor uploads a small YouTube thumbnail of one color.
-func (c *Client) UploadColor(fill color.Color) api.Thumbnail {
-	c.t.Helper()
-	return c.Upload(EncodePNG(c.t, 64, 36, fill), "youtube")
-}
 
 // PostGrade asks for a grade on the thumbnail's own platform.
 func (c *Client) PostGrade(thumbnail api.Thumbnail) Response {
@@ -47,11 +38,4 @@ func (c *Client) GetDetail(thumbnail api.Thumbnail) api.ThumbnailDetail {
 func (c *Client) GetAnalytics(query string) api.Analytics {
 	c.t.Helper()
 	return Decode[api.Analytics](c.Get("/analytics?"+query), http.StatusOK)
-}
-
-// GradeImages implements ai.Client, and blocks as GenerateImage does.
-func (b *BlockingAI) GradeImages(ctx context.Context, requests ...ai.GradeRequest) ([]ai.Assessment, error) {
-	b.Started <- struct{}{}
-	<-b.released
-	return b.Client.GradeImages(context.WithoutCancel(ctx), requests...)
 }

@@ -3,7 +3,6 @@ package fake
 import (
 	"bytes"
 	"cmp"
-	"encoding/json"
 	"io"
 	"net/http"
 	"slices"
@@ -118,14 +117,7 @@ func (p *AIProvider) recordRequest(request AIProviderRequest) (http.Handler, tim
 }
 
 func writeProviderError(writer http.ResponseWriter, status int, code, message string) {
-	writeProviderJSON(writer, status, map[string]any{
+	writeJSON(writer, status, map[string]any{
 		"error": map[string]any{"message": message, "type": "invalid_request_error", "param": nil, "code": code},
 	})
-}
-
-func writeProviderJSON(writer http.ResponseWriter, status int, body any) {
-	writer.Header().Set("Content-Type", "application/json")
-	writer.WriteHeader(status)
-	// An error means that the client has disconnected.
-	_ = json.NewEncoder(writer).Encode(body)
 }

@@ -130,7 +130,7 @@ func validateStrictSchema(schema strictSchema) error {
 
 func writeChatCompletion(writer http.ResponseWriter, finishReason, content string) {
 	message := map[string]any{"role": "assistant", "content": content, "refusal": nil}
-	writeProviderJSON(writer, http.StatusOK, map[string]any{
+	writeJSON(writer, http.StatusOK, map[string]any{
 		"object":  "chat.completion",
 		"choices": []map[string]any{{"index": 0, "finish_reason": finishReason, "message": message}},
 	})

@@ -82,7 +82,7 @@ func writeImage(writer http.ResponseWriter, parameters imageParameters) {
 		writeProviderError(writer, http.StatusInternalServerError, "server_error", err.Error())
 		return
 	}
-	writeProviderJSON(writer, http.StatusOK, map[string]any{"created": time.Now().Unix(), "data": []map[string]any{{"b64_json": background}}})
+	writeJSON(writer, http.StatusOK, map[string]any{"created": time.Now().Unix(), "data": []map[string]any{{"b64_json": background}}})
 }
 
 // validatePrompt also rejects the syntax that self-hosted servers would interpret.
