@@ -2,8 +2,8 @@ package ai
 
 import (
 	"cmp"
-	"fmt"
-	"net/url"
+
+	"thumbstamp/server/internal/config"
 )
 
 // Config holds the addresses, keys and model names of an OpenAI-compatible provider.
@@ -30,30 +30,22 @@ type HTTPClient struct {
 
 var _ Client = (*HTTPClient)(nil)
 
-// NewHTTPClient validates config and returns a client. It makes no request.
-func NewHTTPClient(config Config) (*HTTPClient, error) {
-	imageURL, err := parseBaseURL("AI_BASE_URL", config.BaseURL)
+// NewHTTPClient validates settings and returns a client. It makes no request.
+func NewHTTPClient(settings Config) (*HTTPClient, error) {
+	imageURL, err := config.ParseHTTPURL("AI_BASE_URL", settings.BaseURL)
 	if err != nil {
 		return nil, err
 	}
-	visionURL, visionKey := imageURL, cmp.Or(config.VisionAPIKey, config.APIKey)
-	if config.VisionBaseURL != "" {
-		if visionURL, err = parseBaseURL("AI_VISION_BASE_URL", config.VisionBaseURL); err != nil {
+	visionURL, visionKey := imageURL, cmp.Or(settings.VisionAPIKey, settings.APIKey)
+	if settings.VisionBaseURL != "" {
+		if visionURL, err = config.ParseHTTPURL("AI_VISION_BASE_URL", settings.VisionBaseURL); err != nil {
 			return nil, err
 		}
-		visionKey = config.VisionAPIKey
+		visionKey = settings.VisionAPIKey
 	}
 	return &HTTPClient{
-		config:         config,
-		imageProvider:  newProvider(imageURL, config.APIKey),
+		config:         settings,
+		imageProvider:  newProvider(imageURL, settings.APIKey),
 		visionProvider: newProvider(visionURL, visionKey),
 	}, nil
-}
-
-func parseBaseURL(variableName, value string) (*url.URL, error) {
-	baseURL, err := url.Parse(value)
-	if err != nil || baseURL.Host == "" || (baseURL.Scheme != "http" && baseURL.Scheme != "https") {
-		return nil, fmt.Errorf("%s must be an absolute http or https URL, such as https://models.example.com/v1", variableName)
-	}
-	return baseURL, nil
 }

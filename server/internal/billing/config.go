@@ -2,9 +2,9 @@ package billing
 
 import (
 	"fmt"
-	"net/url"
 	"slices"
 
+	"thumbstamp/server/internal/config"
 	"thumbstamp/server/internal/plan"
 )
 
@@ -27,8 +27,8 @@ func (c Config) validate(publicURL string) error {
 	if !c.isEnabled() {
 		return nil
 	}
-	if parsed, err := url.Parse(c.BaseURL); err != nil || parsed.Host == "" {
-		return fmt.Errorf("BILLING_BASE_URL %q is not an absolute URL", c.BaseURL)
+	if _, err := config.ParseHTTPURL("BILLING_BASE_URL", c.BaseURL); err != nil {
+		return err
 	}
 	var missingVariables []string
 	for variable, length := range map[string]int{

@@ -4,7 +4,6 @@ package config
 import (
 	"errors"
 	"fmt"
-	"net/url"
 	"slices"
 	"strings"
 	"time"
@@ -47,7 +46,11 @@ func (c Config) Validate() error {
 	}
 	roles := []Role{RoleAll, RoleAPI, RoleWorker}
 	require(slices.Contains(roles, c.Role), "ROLE %q is not one of %v", c.Role, roles)
-	require(c.PublicURL == "" || isBaseURL(c.PublicURL), "PUBLIC_URL %q is not an HTTP(S) URL without a trailing slash", c.PublicURL)
+	if c.PublicURL != "" {
+		_, err := ParseHTTPURL("PUBLIC_URL", c.PublicURL)
+		problems = append(problems, err)
+		require(!strings.HasSuffix(c.PublicURL, "/"), "PUBLIC_URL %q has a trailing slash", c.PublicURL)
+	}
 	require(len(c.SessionSecret) >= minSessionSecretBytes, "SESSION_SECRET is shorter than %d bytes", minSessionSecretBytes)
 	require(c.DatabaseMaxConnections > 0, "DATABASE_MAX_CONNECTIONS %d is not positive", c.DatabaseMaxConnections)
 	require(c.WorkerConcurrency > 0, "WORKER_CONCURRENCY %d is not positive", c.WorkerConcurrency)
@@ -63,9 +66,4 @@ func (c Config) ServesAPI() bool {
 // RunsWorker reports whether the process runs jobs and scheduled tasks.
 func (c Config) RunsWorker() bool {
 	return c.Role != RoleAPI
-}
-
-func isBaseURL(value string) bool {
-	parsed, err := url.Parse(value)
-	return err == nil && (parsed.Scheme == "https" || parsed.Scheme == "http") && parsed.Host != "" && !strings.HasSuffix(value, "/")
 }

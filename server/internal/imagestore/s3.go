@@ -7,10 +7,11 @@ import (
 	"io"
 	"iter"
 	"net/http"
-	"net/url"
 
 	"github.com/minio/minio-go/v7"
 	"github.com/minio/minio-go/v7/pkg/credentials"
+
+	"thumbstamp/server/internal/config"
 )
 
 // s3AttemptCount keeps retries well inside a generation's deadline; the client's default is 10.
@@ -23,21 +24,21 @@ type S3Store struct {
 }
 
 // NewS3Store checks that the bucket exists.
-func NewS3Store(ctx context.Context, config Config) (*S3Store, error) {
-	endpoint, err := url.Parse(config.S3Endpoint)
-	if err != nil || (endpoint.Scheme != "http" && endpoint.Scheme != "https") {
-		return nil, fmt.Errorf("S3_ENDPOINT %q is not an http or https URL", config.S3Endpoint)
+func NewS3Store(ctx context.Context, settings Config) (*S3Store, error) {
+	endpoint, err := config.ParseHTTPURL("S3_ENDPOINT", settings.S3Endpoint)
+	if err != nil {
+		return nil, err
 	}
 	client, err := minio.New(endpoint.Host, &minio.Options{
-		Creds:      credentials.NewStaticV4(config.S3AccessKeyID, config.S3SecretAccessKey, ""),
+		Creds:      credentials.NewStaticV4(settings.S3AccessKeyID, settings.S3SecretAccessKey, ""),
 		Secure:     endpoint.Scheme == "https",
-		Region:     config.S3Region,
+		Region:     settings.S3Region,
 		MaxRetries: s3AttemptCount,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("create client for S3_ENDPOINT %q: %w", config.S3Endpoint, err)
+		return nil, fmt.Errorf("create client for S3_ENDPOINT host %q: %w", endpoint.Host, err)
 	}
-	store := &S3Store{client: client, bucket: config.S3Bucket}
+	store := &S3Store{client: client, bucket: settings.S3Bucket}
 	if err := store.Ping(ctx); err != nil {
 		return nil, err
 	}

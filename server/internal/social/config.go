@@ -2,7 +2,8 @@ package social
 
 import (
 	"errors"
-	"net/url"
+
+	"thumbstamp/server/internal/config"
 )
 
 // Config lists the sign-in providers, read from OIDC_0_ID, OIDC_0_NAME, OIDC_1_ID and so on.
@@ -32,8 +33,8 @@ func (c ProviderConfig) validate() error {
 	if c.ID == "" || c.Name == "" || c.ClientID == "" {
 		return errors.New("ID, NAME and CLIENT_ID are required")
 	}
-	if issuer, err := url.Parse(c.Issuer); err != nil || issuer.Host == "" {
-		return errors.New("ISSUER is not an absolute URL")
+	if _, err := config.ParseHTTPURL("ISSUER", c.Issuer); err != nil {
+		return err
 	}
 	if c.isApple() == (c.ClientSecret != "") {
 		return errors.New("exactly one of CLIENT_SECRET and APPLE_PRIVATE_KEY must be set")
