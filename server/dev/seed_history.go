@@ -30,15 +30,6 @@ type renderedSeed struct {
 	scores  fake.Scores
 }
 
-// backgroundRow is a row of the backgrounds table, which makes a thumbnail's headline editable.
-type backgroundRow struct {
-	ID, UserID      uuid.UUID
-	ImageKey        string
-	Colors, FontIDs []string            `gorm:"serializer:json"`
-	Layers          []map[string]string `gorm:"serializer:json"`
-	EditCount       int
-}
-
 func (s *seeder) insertHistory(ctx context.Context, seed accountSeed) error {
 	renderedByTitle := map[string]*renderedSeed{}
 	var group errgroup.Group
@@ -124,14 +115,14 @@ func (s *seeder) insertThumbnail(seed *renderedSeed) error {
 }
 
 func (s *seeder) insertBackground(id uuid.UUID, request render.Request) error {
-	row := backgroundRow{
+	row := thumbnail.Background{
 		ID: id, UserID: s.account.ID, ImageKey: s.files.Add(request.Background, media.Internal),
-		Colors: append([]string{}, request.Colors...), FontIDs: append([]string{}, request.FontIDs...), Layers: []map[string]string{},
+		Colors: append([]string{}, request.Colors...), FontIDs: append([]string{}, request.FontIDs...), Layers: []thumbnail.Layer{},
 	}
 	for _, element := range request.Elements {
-		row.Layers = append(row.Layers, map[string]string{"kind": element.Kind, "imageKey": s.files.Add(element.Image, media.Internal)})
+		row.Layers = append(row.Layers, thumbnail.Layer{Kind: element.Kind, ImageKey: s.files.Add(element.Image, media.Internal)})
 	}
-	return s.tx.Table("backgrounds").Create(&row).Error
+	return s.tx.Create(&row).Error
 }
 
 func (s *seeder) insertGrades(seed *renderedSeed) error {

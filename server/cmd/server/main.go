@@ -12,7 +12,6 @@ import (
 	"runtime/debug"
 	"syscall"
 	"time"
-	_ "time/tzdata" // The binary runs without the system's time zone database.
 
 	"github.com/caarlos0/env/v11"
 

@@ -3,13 +3,13 @@ package billing
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/user"
 )
 
@@ -28,19 +28,6 @@ type customer struct {
 
 func (customer) TableName() string { return "billing_customers" }
 
-// findCustomer returns nil if no row matches.
-func findCustomer(db *gorm.DB, condition string, value any) (*customer, error) {
-	var found customer
-	result := db.Where(condition, value).Limit(1).Find(&found)
-	if result.Error != nil {
-		return nil, fmt.Errorf("find billing customer: %w", result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return nil, nil
-	}
-	return &found, nil
-}
-
 // selectCustomer matches owner's row unless it was deleted or replaced.
 func selectCustomer(db *gorm.DB, owner customer) *gorm.DB {
 	return db.Model(&customer{}).Where("customer_ref = ?", owner.CustomerRef)
@@ -48,7 +35,7 @@ func selectCustomer(db *gorm.DB, owner customer) *gorm.DB {
 
 // findOrCreateCustomer returns errCustomerChanged if another request stored a customer first.
 func (s *Service) findOrCreateCustomer(ctx context.Context, buyer user.User) (customer, error) {
-	existing, err := findCustomer(s.DB.WithContext(ctx), "user_id = ?", buyer.ID)
+	existing, err := database.FindOptional[customer](s.DB.WithContext(ctx), "user_id = ?", buyer.ID)
 	if err != nil {
 		return customer{}, err
 	}
@@ -84,7 +71,7 @@ type ProviderRecords struct {
 
 // LockProviderRecords returns the user's records, which cannot change until tx ends. The caller holds the user's lock.
 func LockProviderRecords(tx *gorm.DB, userID uuid.UUID) (ProviderRecords, error) {
-	owner, err := findCustomer(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), "user_id = ?", userID)
+	owner, err := database.FindOptional[customer](tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), "user_id = ?", userID)
 	if owner == nil {
 		return ProviderRecords{}, err
 	}

@@ -10,6 +10,7 @@ import (
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/applink"
+	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/plan"
 )
 
@@ -91,7 +92,7 @@ func (s *Service) openPortal(ctx context.Context, owner customer, flow url.Value
 }
 
 func (s *Service) requireCustomer(ctx context.Context, userID uuid.UUID) (customer, error) {
-	owner, err := findCustomer(s.DB.WithContext(ctx), "user_id = ?", userID)
+	owner, err := database.FindOptional[customer](s.DB.WithContext(ctx), "user_id = ?", userID)
 	if err != nil {
 		return customer{}, err
 	}

@@ -15,6 +15,7 @@ import (
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/applink"
+	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/ratelimit"
 )
 
@@ -54,7 +55,7 @@ type State struct {
 
 // GetState returns the prices and the user's stored subscription.
 func (s *Service) GetState(ctx context.Context, userID uuid.UUID) (State, error) {
-	subscription, err := findSubscription(s.DB.WithContext(ctx), userID)
+	subscription, err := database.FindOptional[Subscription](s.DB.WithContext(ctx), "user_id = ?", userID)
 	if err != nil {
 		return State{}, err
 	}
@@ -70,7 +71,7 @@ func (s *Service) GetState(ctx context.Context, userID uuid.UUID) (State, error)
 
 // RefreshState stores the provider's current view of the user's subscription and returns the result.
 func (s *Service) RefreshState(ctx context.Context, userID uuid.UUID) (State, error) {
-	owner, err := findCustomer(s.DB.WithContext(ctx), "user_id = ?", userID)
+	owner, err := database.FindOptional[customer](s.DB.WithContext(ctx), "user_id = ?", userID)
 	if err != nil {
 		return State{}, err
 	}

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"thumbstamp/server/internal/plan"
 )
@@ -29,19 +28,6 @@ type Subscription struct {
 	CurrentPeriodStart time.Time
 	CurrentPeriodEnd   time.Time
 	CancelsAtPeriodEnd bool
-}
-
-// findSubscription returns nil if the user never had a subscription.
-func findSubscription(db *gorm.DB, userID uuid.UUID) (*Subscription, error) {
-	var found Subscription
-	result := db.Where("user_id = ?", userID).Limit(1).Find(&found)
-	if result.Error != nil {
-		return nil, fmt.Errorf("find subscription: %w", result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return nil, nil
-	}
-	return &found, nil
 }
 
 // snapshot is the provider's view of one customer.

@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"thumbstamp/server/internal/apperror"
+	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/plan"
 	"thumbstamp/server/internal/user"
 )
@@ -47,7 +48,7 @@ func (s *Service) HandleWebhook(ctx context.Context, signatureHeader string, bod
 		return nil
 	}
 
-	owner, err := findCustomer(s.DB.WithContext(ctx), "customer_ref = ?", event.Data.Object.CustomerRef)
+	owner, err := database.FindOptional[customer](s.DB.WithContext(ctx), "customer_ref = ?", event.Data.Object.CustomerRef)
 	if owner == nil {
 		return err
 	}
@@ -128,7 +129,7 @@ func (s *Service) syncCustomer(ctx context.Context, owner customer) (snapshot, e
 }
 
 func storeSnapshot(tx *gorm.DB, owner customer, latest snapshot) error {
-	stored, err := findSubscription(tx, owner.UserID)
+	stored, err := database.FindOptional[Subscription](tx, "user_id = ?", owner.UserID)
 	if err != nil {
 		return err
 	}

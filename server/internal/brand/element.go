@@ -13,13 +13,14 @@ import (
 	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/media"
 	"thumbstamp/server/internal/ratelimit"
+	"thumbstamp/server/internal/render"
 	"thumbstamp/server/internal/user"
 )
 
 // The kinds of element. The renderer composites logos and overlays; motifs go to the model as reference images.
 const (
-	Logo    = "logo"
-	Overlay = "overlay"
+	Logo    = render.KindLogo
+	Overlay = render.KindOverlay
 	Motif   = "motif"
 )
 

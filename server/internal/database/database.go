@@ -89,3 +89,16 @@ func TakeOwned[T any](db *gorm.DB, resourceName string, userID, id uuid.UUID) (T
 	}
 	return row, err
 }
+
+// FindOptional returns a row of T that matches condition, or nil if there is none.
+func FindOptional[T any](db *gorm.DB, condition string, values ...any) (*T, error) {
+	var row T
+	result := db.Where(condition, values...).Limit(1).Find(&row)
+	if result.Error != nil {
+		return nil, fmt.Errorf("find %T: %w", row, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil, nil
+	}
+	return &row, nil
+}

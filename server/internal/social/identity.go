@@ -2,13 +2,13 @@ package social
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"thumbstamp/server/internal/apperror"
+	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/user"
 )
 
@@ -26,12 +26,11 @@ func (identity) TableName() string { return "social_identities" }
 func (s *Service) findOrLinkUser(ctx context.Context, issuer string, verified credential) (user.User, error) {
 	var owner user.User
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var linked identity
-		err := tx.Where("issuer = ? AND subject = ?", issuer, verified.subject).Limit(1).Find(&linked).Error
+		linked, err := database.FindOptional[identity](tx, "issuer = ? AND subject = ?", issuer, verified.subject)
 		if err != nil {
-			return fmt.Errorf("find identity: %w", err)
+			return err
 		}
-		if linked.UserID == uuid.Nil {
+		if linked == nil {
 			owner, err = s.findOrCreateUser(tx, verified.verifiedEmail)
 		} else {
 			owner, err = user.Lock(tx, linked.UserID)

@@ -52,7 +52,7 @@ func deleteUnusedBackground(tx *gorm.DB, id *uuid.UUID) ([]string, error) {
 	if id == nil {
 		return nil, nil
 	}
-	var source background
+	var source Background
 	deleted := tx.Clauses(clause.Returning{}).
 		Delete(&source, "id = ? AND NOT EXISTS (SELECT FROM thumbnails WHERE background_id = backgrounds.id)", *id)
 	if deleted.RowsAffected == 0 {

@@ -46,7 +46,7 @@ func (s *Service) processGeneration(ctx context.Context, attempt *job.Attempt) (
 	}
 
 	attempt.ReportStage(ctx, job.Rendering)
-	source := background{
+	source := Background{
 		ID: uuid.New(), UserID: thumbnail.UserID, ImageKey: files.Add(picture, media.Internal), Layers: layers,
 		Colors: append([]string{}, profile.Colors...), FontIDs: append([]string{}, profile.Fonts...),
 	}
@@ -75,8 +75,8 @@ func (s *Service) processGeneration(ctx context.Context, attempt *job.Attempt) (
 }
 
 // readElements copies the logos and overlays into files as layers, and returns the motifs' images.
-func (s *Service) readElements(ctx context.Context, elements []brand.Element, files media.Files) ([]layer, [][]byte, error) {
-	layers := []layer{}
+func (s *Service) readElements(ctx context.Context, elements []brand.Element, files media.Files) ([]Layer, [][]byte, error) {
+	layers := []Layer{}
 	var motifs [][]byte
 	for _, element := range elements {
 		image, err := s.Media.Read(ctx, element.UserID, element.ImageKey)
@@ -86,7 +86,7 @@ func (s *Service) readElements(ctx context.Context, elements []brand.Element, fi
 		if element.Kind == brand.Motif {
 			motifs = append(motifs, image)
 		} else {
-			layers = append(layers, layer{Kind: element.Kind, ImageKey: files.Add(image, media.Internal)})
+			layers = append(layers, Layer{Kind: element.Kind, ImageKey: files.Add(image, media.Internal)})
 		}
 	}
 	return layers, motifs, nil
@@ -119,7 +119,7 @@ func (s *Service) startHeadline(ctx context.Context, title string) (waitForHeadl
 	}
 }
 
-func buildImageRequest(thumbnail Thumbnail, profile brand.ProfileSettings, layers []layer, motifs [][]byte) ai.ImageRequest {
+func buildImageRequest(thumbnail Thumbnail, profile brand.ProfileSettings, layers []Layer, motifs [][]byte) ai.ImageRequest {
 	request := ai.ImageRequest{
 		Title: thumbnail.Title, ExtraPrompt: thumbnail.Prompt, StyleID: thumbnail.StyleID, PlatformID: thumbnail.Platform,
 		HeadlinePosition: thumbnail.HeadlinePosition, Studio: thumbnail.Quality == Studio,

@@ -120,7 +120,7 @@ func (t *Thumbnail) attachImage(result render.Result, files media.Files) {
 }
 
 // buildRenderRequest describes the thumbnail to the renderer. files holds the background's image and layers.
-func (t *Thumbnail) buildRenderRequest(source background, files media.Files) render.Request {
+func (t *Thumbnail) buildRenderRequest(source Background, files media.Files) render.Request {
 	request := render.Request{
 		Background: files[source.ImageKey], PlatformID: t.Platform, StyleID: t.StyleID,
 		Headline: t.Headline, HeadlinePosition: t.HeadlinePosition,

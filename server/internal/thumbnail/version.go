@@ -98,10 +98,10 @@ func storeVersion(db *gorm.DB, version Thumbnail, addedEditCount int) error {
 	})
 }
 
-func takeEditableBackground(db *gorm.DB, version Thumbnail, addedEditCount int) (background, error) {
-	source, err := database.TakeOwned[background](db, "background", version.UserID, *version.BackgroundID)
+func takeEditableBackground(db *gorm.DB, version Thumbnail, addedEditCount int) (Background, error) {
+	source, err := database.TakeOwned[Background](db, "background", version.UserID, *version.BackgroundID)
 	if err == nil && source.EditCount+addedEditCount > MaxHeadlineEdits {
-		return background{}, apperror.New(apperror.Conflict, "the limit of %d headline edits per generation is reached", MaxHeadlineEdits)
+		return Background{}, apperror.New(apperror.Conflict, "the limit of %d headline edits per generation is reached", MaxHeadlineEdits)
 	}
 	return source, err
 }
