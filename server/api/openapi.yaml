@@ -536,13 +536,15 @@ paths:
   /billing/return:
     get:
       operationId: returnFromBilling
-      summary: Redirects from a hosted page to `returnUrl`, with `outcome` in its query.
+      summary: Serves the page that leads from a hosted page to `returnUrl`, with `outcome` in its query.
       security: []
       parameters:
         - { name: returnUrl, in: query, required: true, schema: { $ref: '#/components/schemas/ReturnUrl' } }
         - { name: outcome, in: query, required: true, schema: { $ref: '#/components/schemas/BillingOutcome' } }
       responses:
-        '303': { $ref: '#/components/responses/Redirect' }
+        '200':
+          description: A page that opens the app.
+          content: { text/html: { schema: { type: string } } }
         default: { $ref: '#/components/responses/Error' }
   /billing/webhook:
     post:

@@ -48,3 +48,10 @@ func TestValidateRejectsOtherURLs(t *testing.T) {
 		assert.Error(t, allowlist.Validate(returnURL), returnURL)
 	}
 }
+
+func TestPageKeepsMarkupInALinkAsText(t *testing.T) {
+	page, err := applink.RenderPage(`thumbstamp://return#"><script>`)
+
+	require.NoError(t, err)
+	assert.NotContains(t, page.String(), "<script>")
+}

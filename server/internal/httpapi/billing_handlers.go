@@ -5,6 +5,7 @@ import (
 	"io"
 
 	"thumbstamp/server/api"
+	"thumbstamp/server/internal/applink"
 	"thumbstamp/server/internal/billing"
 	"thumbstamp/server/internal/plan"
 )
@@ -30,8 +31,12 @@ func (h *handler) CreateBillingPortal(ctx context.Context, request api.CreateBil
 }
 
 func (h *handler) ReturnFromBilling(_ context.Context, request api.ReturnFromBillingRequestObject) (api.ReturnFromBillingResponseObject, error) {
-	location, err := h.Billing.BuildReturnURL(request.Params.ReturnURL, string(request.Params.Outcome))
-	return api.ReturnFromBilling303Response{Headers: api.RedirectResponseHeaders{Location: location}}, err
+	link, err := h.Billing.BuildReturnURL(request.Params.ReturnURL, string(request.Params.Outcome))
+	if err != nil {
+		return nil, err
+	}
+	page, err := applink.RenderPage(link)
+	return api.ReturnFromBilling200TextHTMLResponse{Body: page}, err
 }
 
 func (h *handler) ReceiveBillingWebhook(ctx context.Context, request api.ReceiveBillingWebhookRequestObject) (api.ReceiveBillingWebhookResponseObject, error) {
