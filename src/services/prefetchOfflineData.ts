@@ -11,7 +11,7 @@ import type { Device } from '@/device';
 
 /**
  * Caches what the offline screens need before the user visits them. Thumbnails are fetched one at
- * a time, to leave the connection to the current screen, until `signal` aborts or a request fails.
+ * a time, to leave the connection to the current screen, until `signal` aborts or an image fails.
  */
 export async function prefetchOfflineData(
   device: Device,
@@ -32,7 +32,7 @@ export async function prefetchOfflineData(
     const isCurrent = cached !== undefined && cached.latestGrade?.id === thumbnail.latestGrade?.id;
     await Promise.all([
       device.prefetchImage(getImageSource(thumbnail.previewKey)),
-      isCurrent || queryClient.fetchQuery({ ...query, staleTime: 0 }),
+      isCurrent || prefetchIfInactive({ ...query, staleTime: 0 }),
     ]);
   }
 }
