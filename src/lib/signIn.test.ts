@@ -27,6 +27,8 @@ describe('parseCodeInput', () => {
     ['a pasted sentence', 'For 10 minutes, your code is 123456.', '', '123456'],
     ['a code pasted after digits', '99123456', '99', '123456'],
     ['a code autofilled over its own prefix', '123456', '12', '123456'],
+    ['Arabic-Indic digits', '١٢٣٧٩٠', '', '123790'],
+    ['a typed Devanagari digit', '12९', '12', '129'],
     ['full-width digits', '１２３４５６', '', '123456'],
   ])('handles %s', (_, text, previousCode, expected) => {
     expect(parseCodeInput(text, previousCode)).toBe(expected);

@@ -17,12 +17,20 @@ export const emailSchema = z
       .regex(/^[^\s@,]+@[^\s@,.]+(\.[^\s@,.]+)+$/, INVALID_EMAIL_MESSAGE),
   );
 
+/** Unicode encodes each script's digits as a run from 0 to 9, so the offset in the run is the value. */
+function convertToAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset++;
+  return String(offset % 10);
+}
+
 /**
  * Returns the digits of the code field's new `text`. A complete code that was pasted, alone or
  * within a sentence, replaces `previousCode`.
  */
 export function parseCodeInput(text: string, previousCode: string): string {
-  const normalizedText = text.normalize('NFKC');
+  const normalizedText = text.replace(/\p{Nd}/gu, convertToAsciiDigit);
   const insertedText = normalizedText.startsWith(previousCode)
     ? normalizedText.slice(previousCode.length)
     : normalizedText;
