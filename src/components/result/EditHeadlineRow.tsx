@@ -14,7 +14,7 @@ export function EditHeadlineRow({ thumbnail }: { thumbnail: Thumbnail }): ReactE
         <Notice
           tone="warning"
           title="We left the headline off"
-          message="Our fonts can't draw some of its characters. Reword it for free, or use the picture as it is."
+          message="Our fonts can't draw some of its characters. Reword it for free, or keep just the picture."
         />
       )}
       <ActionRow

@@ -25,13 +25,14 @@ import { RemoveWatermarkRow } from './RemoveWatermarkRow';
 
 /** In a narrower window, the full label would stack the footer's buttons. */
 const MIN_FULL_LABEL_WIDTH = 360;
+const FRAME_HEIGHT_FRACTION = 0.4;
 
 function showThumbnail({ id }: Thumbnail): void {
   router.setParams({ id });
 }
 
 export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { getPlatformName } = useCatalogNames();
   const { remainingCount } = useQuota('generations');
   const brandOptions = useBrandOptions();
@@ -97,6 +98,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
     >
       <ThumbnailFrame
         tape
+        maxHeight={height * FRAME_HEIGHT_FRACTION}
         thumbnail={thumbnail}
         caption={getThumbnailTitle(thumbnail)}
         captionDetail={`${getPlatformName(thumbnail.platform)} · ${size}`}
