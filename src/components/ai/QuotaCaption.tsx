@@ -16,16 +16,20 @@ interface QuotaCaptionProps {
   quota: QuotaName;
   /** A button's label. While the action is available, the caption states its cost. */
   actionLabel?: string;
+  /** Replaces the default when the caption also covers a neighboring button. */
+  offlineReason?: string;
 }
 
 /** Says why a QuotaButton is unavailable, or what it costs. */
-export function QuotaCaption({ quota, actionLabel }: QuotaCaptionProps): ReactElement | null {
+export function QuotaCaption({
+  quota,
+  actionLabel,
+  offlineReason = OFFLINE_REASONS[quota],
+}: QuotaCaptionProps): ReactElement | null {
   const isOnline = useIsOnline();
   const quotaState = useQuota(quota);
   const cost = actionLabel && `${actionLabel} uses 1 ${QUOTA_UNITS[quota]}`;
-  const caption = isOnline
-    ? (describeExhaustion(quota, quotaState) ?? cost)
-    : OFFLINE_REASONS[quota];
+  const caption = isOnline ? (describeExhaustion(quota, quotaState) ?? cost) : offlineReason;
 
   return caption ? (
     <Text variant="caption" color="textSecondary" align="center">

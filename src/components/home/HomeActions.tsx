@@ -21,7 +21,11 @@ export function HomeActions(): ReactElement {
           <Text variant="title" color="textInverse">
             Generate
           </Text>
-          <Text variant="bodySmall" color="textInverse">
+          <Text
+            variant="bodySmall"
+            color="textInverse"
+            style={!isLargeText && styles.heroDescription}
+          >
             A thumbnail from just your title
           </Text>
         </View>
@@ -88,6 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   heroText: { flex: 1, minWidth: 140 },
+  heroDescription: { maxWidth: 160 },
   heroFrame: {
     width: '46%',
     flexShrink: 1,

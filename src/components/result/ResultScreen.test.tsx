@@ -6,6 +6,7 @@ import {
   buildThumbnailDetail,
   buildUsage,
   renderApp,
+  setOnline,
   stubApi,
   type StubbedRoutes,
 } from '@/test';
@@ -44,6 +45,15 @@ it('shares the image', async () => {
   await pressButton('Share');
 
   await waitFor(() => expect(app.device.shareFile).toHaveBeenCalledTimes(1));
+});
+
+it('leaves only Close enabled while offline', async () => {
+  await openResult({ watermarked: true });
+
+  setOnline(false);
+
+  expect(screen.getByRole('button', { disabled: false })).toHaveAccessibleName('Close');
+  expect(screen.getByText('Grading and saving need a connection.')).toBeOnTheScreen();
 });
 
 it('says why a headline was omitted', async () => {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsOnline } from '@/api/network';
 import type { Thumbnail } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
 import { QuotaCaption } from '@/components/ai/QuotaCaption';
@@ -11,6 +12,7 @@ import { Button, ButtonRow, Chip, Screen } from '@/components/ui';
 import { useBrandOptions } from '@/hooks/useBrandOptions';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { useGeneration } from '@/hooks/useGeneration';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useQuota } from '@/hooks/useQuota';
 import { useThumbnailExport } from '@/hooks/useThumbnailExport';
 import { formatDimensions } from '@/lib/format';
@@ -23,8 +25,6 @@ import { FeedPreview, hasCompactFeed } from './FeedPreview';
 import { OtherPlatformRow } from './OtherPlatformRow';
 import { RemoveWatermarkRow } from './RemoveWatermarkRow';
 
-/** In a narrower window, the full label would stack the footer's buttons. */
-const MIN_FULL_LABEL_WIDTH = 360;
 const FRAME_HEIGHT_FRACTION = 0.4;
 
 function showThumbnail({ id }: Thumbnail): void {
@@ -32,7 +32,9 @@ function showThumbnail({ id }: Thumbnail): void {
 }
 
 export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isOnline = useIsOnline();
   const { getPlatformName } = useCatalogNames();
   const { remainingCount } = useQuota('generations');
   const brandOptions = useBrandOptions();
@@ -75,7 +77,11 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
       headerRight={remainingCount !== undefined && <Chip label={`${remainingCount} left`} />}
       footer={
         <>
-          <QuotaCaption quota="gradings" actionLabel="Grade now" />
+          <QuotaCaption
+            quota="gradings"
+            actionLabel="Grade now"
+            offlineReason="Grading and saving need a connection."
+          />
           <ButtonRow>
             <QuotaButton
               quota="gradings"
@@ -86,10 +92,11 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
               onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
             />
             <Button
-              label={width < MIN_FULL_LABEL_WIDTH ? 'Save' : 'Save to Photos'}
+              label={isNarrowWindow ? 'Save' : 'Save to Photos'}
               aria-label="Save to Photos"
               icon="download-outline"
               loading={isSaving}
+              disabled={!isOnline}
               onPress={() => saveThumbnail(thumbnail)}
             />
           </ButtonRow>
@@ -113,6 +120,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
             icon="share-outline"
             variant="secondary"
             loading={isSharing}
+            disabled={!isOnline}
             onPress={() => shareThumbnail(thumbnail)}
           />
           <QuotaButton
@@ -125,7 +133,11 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
             onPress={regenerateThumbnail}
           />
         </ButtonRow>
-        <QuotaCaption quota="generations" actionLabel="Regenerate" />
+        <QuotaCaption
+          quota="generations"
+          actionLabel="Regenerate"
+          offlineReason="Sharing and regenerating need a connection."
+        />
       </View>
       {!isPreviewFirst && <FeedPreview thumbnail={thumbnail} />}
       <View style={styles.actions}>
