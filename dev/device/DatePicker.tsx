@@ -14,7 +14,6 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       type="date"
       aria-label={props.label}
       defaultValue={formatInputDate(props.value)}
-      min={formatInputDate(props.minimumDate)}
       max={formatInputDate(props.maximumDate)}
       onChange={({ target }) => {
         if (target.value && target.validity.valid) props.onSelect(parseISO(target.value));

@@ -17,7 +17,7 @@ import type { Billing, PlanId } from './types';
 
 const RETURN_ROUTE = 'billing-return';
 
-export const billingQuery = queryOptions({
+const billingQuery = queryOptions({
   queryKey: queryKeys.billing,
   queryFn: ({ signal }) => requestApi((api) => api.GET('/billing'), { signal }),
 });

@@ -7,12 +7,13 @@ import {
 } from '@tanstack/react-query';
 
 import { requestApi } from './client';
-import { getErrorCode } from './errors';
+import { ignoreNotFound } from './ignoreNotFound';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Element, StyleProfile, StyleProfileInput } from './types';
 
-export type ElementChanges = Partial<Pick<Element, 'name' | 'defaultOn'>>;
+export type BrandItemKind = 'profile' | 'element';
+type ElementChanges = Partial<Pick<Element, 'name' | 'defaultOn'>>;
 
 export const profilesQuery = queryOptions({
   queryKey: queryKeys.profiles,
@@ -48,17 +49,6 @@ export function storeListItem<Item extends { id: string }>(queryKey: ListKey, sa
   void queryClient.invalidateQueries({ queryKey });
 }
 
-function removeListItem(queryKey: ListKey, removedId: string): void {
-  queryClient.setQueryData<{ id: string }[]>(queryKey, (items) =>
-    items?.filter(({ id }) => id !== removedId),
-  );
-}
-
-/** An item that another device already deleted counts as deleted. */
-function ignoreNotFound(error: unknown): void {
-  if (getErrorCode(error) !== 'not_found') throw error;
-}
-
 /** Creates a profile, or replaces the one with `id`. */
 export function useSaveProfile(
   id: string | undefined,
@@ -72,16 +62,6 @@ export function useSaveProfile(
   });
 }
 
-export function useDeleteProfile(id: string): UseMutationResult<void, Error, void> {
-  return useMutation({
-    mutationFn: () =>
-      requestApi((api) => api.DELETE('/profiles/{id}', { params: { path: { id } } })).catch(
-        ignoreNotFound,
-      ),
-    onSuccess: () => removeListItem(queryKeys.profiles, id),
-  });
-}
-
 export function useUpdateElement(id: string): UseMutationResult<Element, Error, ElementChanges> {
   return useMutation({
     mutationFn: (body) =>
@@ -90,12 +70,19 @@ export function useUpdateElement(id: string): UseMutationResult<Element, Error, 
   });
 }
 
-export function useDeleteElement(id: string): UseMutationResult<void, Error, void> {
+export function useDeleteBrandItem(
+  kind: BrandItemKind,
+  id: string,
+): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () =>
-      requestApi((api) => api.DELETE('/elements/{id}', { params: { path: { id } } })).catch(
+      requestApi((api) => api.DELETE(`/${kind}s/{id}`, { params: { path: { id } } })).catch(
         ignoreNotFound,
       ),
-    onSuccess: () => removeListItem(queryKeys.elements, id),
+    onSuccess: () => {
+      queryClient.setQueryData<{ id: string }[]>(queryKeys[`${kind}s`], (items) =>
+        items?.filter((item) => item.id !== id),
+      );
+    },
   });
 }

@@ -15,7 +15,7 @@ import {
 import { useMemo } from 'react';
 
 import { requestApi } from './client';
-import { getErrorCode } from './errors';
+import { ignoreNotFound } from './ignoreNotFound';
 import { useIsOnline } from './network';
 import { queryKeys } from './queryKeys';
 import {
@@ -72,6 +72,12 @@ export function createThumbnailQuery(id: string): DetailQueryOptions {
   });
 }
 
+/** Appends the next page. That would cancel a running refetch and keep stale pages, so it waits for one. */
+export async function loadNextPage(query: ThumbnailList['query']): Promise<void> {
+  if (query.isRefetching || query.isPaused) await query.refetch({ cancelRefetch: false });
+  if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** Lists thumbnails page by page. Offline, it applies `filters` to everything in the cache. */
 export function useThumbnails(filters: ThumbnailFilters = {}): ThumbnailList {
   const queryClient = useQueryClient();
@@ -109,20 +115,14 @@ export function useThumbnail(id: string | undefined): UseQueryResult<ThumbnailDe
   return useQuery({ ...createThumbnailQuery(id ?? ''), enabled: Boolean(id), placeholderData });
 }
 
-async function deleteThumbnail(id: string): Promise<void> {
-  try {
-    await requestApi((api) => api.DELETE('/thumbnails/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    // A retry after a lost response finds the thumbnail already deleted.
-    if (getErrorCode(error) !== 'not_found') throw error;
-  }
-}
-
-export function useDeleteThumbnail(): UseMutationResult<void, Error, string> {
+export function useDeleteThumbnail(id: string): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: deleteThumbnail,
-    onSuccess: (_, id) => {
+    mutationFn: () =>
+      requestApi((api) => api.DELETE('/thumbnails/{id}', { params: { path: { id } } })).catch(
+        ignoreNotFound,
+      ),
+    onSuccess: () => {
       removeCachedThumbnail(queryClient, id);
       void queryClient.invalidateQueries({ queryKey: queryKeys.thumbnails.all });
       void queryClient.invalidateQueries({ queryKey: queryKeys.analytics, refetchType: 'all' });

@@ -56,7 +56,6 @@ export interface CaptureOptions {
 export interface DatePickerProps {
   label: string;
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onSelect: (date: Date) => void;
   onDismiss: () => void;

@@ -6,7 +6,6 @@ import type { Thumbnail } from '@/api/types';
 import { showToast } from '@/components/ui';
 import { PhotoPermissionDialog } from '@/components/upload/PhotoPermissionDialog';
 import { PermissionDeniedError, useDevice } from '@/device';
-import { playHaptic } from '@/lib/haptics';
 import { downloadThumbnail } from '@/services/downloadThumbnail';
 
 export interface ThumbnailExport {
@@ -25,10 +24,7 @@ export function useThumbnailExport(): ThumbnailExport {
   const save = useMutation({
     mutationFn: async (thumbnail: Thumbnail) =>
       device.saveToPhotos(await downloadThumbnail(device, thumbnail)),
-    onSuccess: () => {
-      playHaptic('success');
-      showToast('Saved to Photos', 'success');
-    },
+    onSuccess: () => showToast('Saved to Photos'),
     onError: (error) =>
       showExportError(error, "Couldn't save to Photos. Check your free space and try again."),
   });

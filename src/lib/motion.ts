@@ -20,7 +20,7 @@ export const durations = {
   stagger: 50,
 } as const;
 
-export const easeOut = Easing.out(Easing.cubic);
+const easeOut = Easing.out(Easing.cubic);
 
 interface EntranceOptions {
   duration?: number;

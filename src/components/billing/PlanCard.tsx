@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/api/types';
 import { Card, Divider, Icon, Text, Touchable } from '@/components/ui';
-import { playHaptic } from '@/lib/haptics';
 import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
-import { spacing } from '@/theme';
-import { selectedBorder } from '@/theme/selection';
+import { selectedBorder, spacing } from '@/theme';
 
 const QUOTA_NAMES = Object.keys(QUOTA_UNITS) as QuotaName[];
 
@@ -76,10 +74,8 @@ export function PlanCard({ plan, detail, selected, onSelect }: PlanCardProps): R
       role="radio"
       aria-label={label}
       aria-checked={selected}
-      onPress={() => {
-        playHaptic('selection');
-        onSelect();
-      }}
+      haptic="selection"
+      onPress={onSelect}
     >
       {card}
     </Touchable>

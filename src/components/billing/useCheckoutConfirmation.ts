@@ -8,7 +8,6 @@ import { useConfig } from '@/api/config';
 import type { PlanId } from '@/api/types';
 import { showToast } from '@/components/ui';
 import { formatDate } from '@/lib/format';
-import { playHaptic } from '@/lib/haptics';
 import { navigateBack } from '@/lib/navigateBack';
 import { resetCheckout, useCheckoutStore } from '@/stores/checkout';
 
@@ -47,8 +46,7 @@ export function useCheckoutConfirmation(): CheckoutConfirmation {
 
   useEffect(() => {
     if (!successMessage || !isFocused) return;
-    playHaptic('success');
-    showToast(successMessage, 'success');
+    showToast(successMessage);
     navigateBack();
   }, [successMessage, isFocused]);
 

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { StyleProfileInput } from '@/api/types';
 import { ThumbnailFrame } from '@/components/thumbnail';
 import { Card, LockedState } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 import { brandSwatches } from '@/theme/brand';
 
@@ -13,8 +14,6 @@ import { ProfilePreview } from './ProfilePreview';
 
 export type BrandPaywallReason = 'profiles' | 'elements';
 
-// Below this window height the palette would push the upgrade button off the screen.
-const MIN_PALETTE_WINDOW_HEIGHT = 700;
 const PREVIEW_HEIGHT_FRACTION = 0.2;
 
 const SAMPLE_PROFILE: Omit<StyleProfileInput, 'name'> = {
@@ -26,6 +25,7 @@ const SAMPLE_PROFILE: Omit<StyleProfileInput, 'name'> = {
 
 export function BrandLockedState({ reason }: { reason: BrandPaywallReason }): ReactElement {
   const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <LockedState
       title="Make it your own"
@@ -36,7 +36,7 @@ export function BrandLockedState({ reason }: { reason: BrandPaywallReason }): Re
         <ThumbnailFrame tape rotation={-2} maxHeight={height * PREVIEW_HEIGHT_FRACTION}>
           <ProfilePreview profile={SAMPLE_PROFILE} />
         </ThumbnailFrame>
-        {height >= MIN_PALETTE_WINDOW_HEIGHT && (
+        {!isShortWindow && (
           <Card style={styles.palette}>
             <ColorStrip colors={SAMPLE_PROFILE.colors} />
           </Card>

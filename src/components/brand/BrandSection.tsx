@@ -2,8 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/api/network';
-import { Icon, SectionHeader, showToast, Text, Touchable, type IconName } from '@/components/ui';
-import { colors, radii, spacing } from '@/theme';
+import {
+  IconCircle,
+  SectionHeader,
+  showToast,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
+import { placeholderArea, radii, spacing } from '@/theme';
 
 interface BrandSectionProps {
   title: string;
@@ -47,9 +54,7 @@ export function BrandSection({
         children
       ) : (
         <Touchable disabled={!isOnline} onPress={addItem} style={styles.empty}>
-          <View style={styles.iconCircle}>
-            <Icon name={empty.icon} size={26} color="accent" />
-          </View>
+          <IconCircle name={empty.icon} />
           <Text variant="subheading" align="center">
             {empty.title}
           </Text>
@@ -64,20 +69,5 @@ export function BrandSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  empty: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.xxl,
-    borderRadius: radii.card,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  iconCircle: {
-    padding: spacing.md,
-    marginBottom: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSubtle,
-  },
+  empty: { ...placeholderArea, gap: spacing.xs, padding: spacing.xxl, borderRadius: radii.card },
 });

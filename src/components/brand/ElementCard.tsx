@@ -8,7 +8,7 @@ import { useIsOnline } from '@/api/network';
 import type { Element } from '@/api/types';
 import { showToast, Switch, Text, Touchable } from '@/components/ui';
 import { describeDefaultLimit, ELEMENT_KINDS } from '@/lib/elementForm';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { imageArea, imageCard, spacing } from '@/theme';
 
 import { ElementImage } from './ElementImage';
 import type { BrandLibrary } from './useBrandLibrary';
@@ -71,14 +71,8 @@ export function ElementCard({ element, library }: ElementCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    padding: 6,
-    borderRadius: radii.frame,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
-  image: { aspectRatio: 1.4, borderRadius: radii.image, overflow: 'hidden' },
+  card: { ...imageCard, flex: 1, padding: 6 },
+  image: { ...imageArea, aspectRatio: 1.4 },
   name: { paddingTop: spacing.sm, paddingHorizontal: 2 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 2 },
   kind: { flex: 1 },

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { useDeleteElement, useUpdateElement } from '@/api/brand';
+import { useUpdateElement } from '@/api/brand';
 import type { Element } from '@/api/types';
 import { ThumbnailFrame } from '@/components/thumbnail';
 import { Screen, showToast } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createElementSchema, ELEMENT_KINDS, type ElementFormValues } from '@/lib/elementForm';
 
-import { DeleteAction } from './DeleteAction';
+import { DeleteBrandItemButton } from './DeleteBrandItemButton';
 import { ElementDefaultField } from './ElementDefaultField';
 import { ElementImage } from './ElementImage';
 import { NameField } from './NameField';
@@ -28,7 +28,6 @@ export function ElementEditForm({ library, element }: ElementEditFormProps): Rea
     defaultValues: element,
   });
   const update = useUpdateElement(element.id);
-  const deletion = useDeleteElement(element.id);
   const { discardDialog, closeScreen } = useDiscardGuard(form.formState.isDirty);
   const kind = ELEMENT_KINDS[element.kind];
 
@@ -47,14 +46,7 @@ export function ElementEditForm({ library, element }: ElementEditFormProps): Rea
   return (
     <Screen
       title="Edit element"
-      headerRight={
-        <DeleteAction
-          noun="element"
-          name={element.name}
-          deletion={deletion}
-          onDeleted={closeScreen}
-        />
-      }
+      headerRight={<DeleteBrandItemButton kind="element" item={element} onDeleted={closeScreen} />}
       footer={
         <SaveFooter
           label="Save element"

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getImageSource } from '@/api/images';
 import type { Element } from '@/api/types';
-
-import { TransparencyGrid } from './TransparencyGrid';
+import { BackgroundPattern } from '@/components/ui';
+import { colors } from '@/theme';
 
 type ElementImageProps = { element: Pick<Element, 'imageKey'> } | { source: ImageSource };
 
@@ -14,13 +14,18 @@ export function ElementImage(props: ElementImageProps): ReactElement {
   const source = 'element' in props ? getImageSource(props.element.imageKey) : props.source;
   return (
     <View aria-hidden style={styles.container}>
-      <TransparencyGrid />
+      <BackgroundPattern variant="checkerboard" />
       <Image source={source} contentFit="contain" style={styles.image} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
   image: { width: '76%', height: '72%' },
 });

@@ -5,7 +5,7 @@ import { ThumbnailFrame } from '@/components/thumbnail';
 import { Chip, FieldError, Icon, Text } from '@/components/ui';
 import type { PickedImage } from '@/device';
 import { useImagePicker } from '@/hooks/useImagePicker';
-import { colors, radii, spacing } from '@/theme';
+import { placeholderArea, spacing } from '@/theme';
 
 import { ElementImage } from './ElementImage';
 
@@ -64,17 +64,6 @@ export function ElementImageField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  prompt: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
-    borderRadius: radii.image,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  prompt: { ...placeholderArea, flex: 1, gap: spacing.xs, padding: spacing.sm },
   changeChip: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

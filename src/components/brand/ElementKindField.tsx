@@ -3,12 +3,12 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { ElementKind } from '@/api/types';
-import { FieldLabel, Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { OptionTile, OptionTileGroup } from '@/components/options/OptionTile';
+import { FieldLabel, Icon, Text, type IconName } from '@/components/ui';
 import { ELEMENT_KINDS, type ElementFormValues } from '@/lib/elementForm';
-import { playHaptic } from '@/lib/haptics';
-import { colors, radii, spacing } from '@/theme';
-import { selectedBorder } from '@/theme/selection';
+import { spacing } from '@/theme';
 
+const MIN_TILE_WIDTH = 60;
 const KIND_ICONS: [ElementKind, IconName][] = [
   ['logo', 'shield-outline'],
   ['overlay', 'layers-outline'],
@@ -24,29 +24,18 @@ export function ElementKindField(): ReactElement {
   return (
     <View style={styles.field}>
       <FieldLabel label="Kind" />
-      <View role="radiogroup" aria-label="Kind" style={styles.options}>
-        {KIND_ICONS.map(([kind, icon]) => {
-          const color = kind === value ? 'accent' : 'textSecondary';
-          return (
-            <Touchable
-              key={kind}
-              role="radio"
-              aria-label={ELEMENT_KINDS[kind].name}
-              aria-checked={kind === value}
-              onPress={() => {
-                playHaptic('selection');
-                onChange(kind);
-              }}
-              style={[styles.option, kind === value && selectedBorder]}
-            >
-              <Icon name={icon} size={22} color={color} />
-              <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
-                {ELEMENT_KINDS[kind].name}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
+      <OptionTileGroup label="Kind" minTileWidth={MIN_TILE_WIDTH}>
+        {KIND_ICONS.map(([kind, icon]) => (
+          <OptionTile
+            key={kind}
+            label={ELEMENT_KINDS[kind].name}
+            selected={kind === value}
+            onPress={() => onChange(kind)}
+          >
+            <Icon name={icon} size={22} color={kind === value ? 'accent' : 'textSecondary'} />
+          </OptionTile>
+        ))}
+      </OptionTileGroup>
       <Text variant="caption" color="textSecondary">
         {ELEMENT_KINDS[value].description}
       </Text>
@@ -54,17 +43,4 @@ export function ElementKindField(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    padding: spacing.sm,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-});
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

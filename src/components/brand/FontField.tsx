@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Font, FontId } from '@/api/types';
 import { FieldLabel, Text, Touchable } from '@/components/ui';
-import { playHaptic } from '@/lib/haptics';
 import { toggleFont, type ProfileFormValues } from '@/lib/profileForm';
-import { colors, radii, sizes, spacing } from '@/theme';
-import { selectedBorder } from '@/theme/selection';
+import { colors, radii, selectedBorder, sizes, spacing } from '@/theme';
 
 import { BrandFontText } from './BrandFontText';
 import { OptionScroller } from './OptionScroller';
@@ -44,10 +42,8 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
               role="checkbox"
               aria-label={name}
               aria-checked={isChosen}
-              onPress={() => {
-                playHaptic('selection');
-                onChange(toggleFont(chosenIds, id, maxCount));
-              }}
+              haptic="selection"
+              onPress={() => onChange(toggleFont(chosenIds, id, maxCount))}
               style={[styles.option, isChosen && selectedBorder]}
             >
               <BrandFontText fontId={id} size={16} color={isChosen ? colors.accent : colors.text}>

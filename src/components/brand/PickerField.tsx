@@ -1,7 +1,7 @@
 import { Picker, type PickerProps } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button, FieldLabel, Icon, Sheet, Text, Touchable } from '@/components/ui';
 import type { ProfileFormValues } from '@/lib/profileForm';
@@ -36,11 +36,7 @@ export function PickerField({ name, label, options }: PickerFieldProps): ReactEl
     );
   }
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
+  const openSheet = (): void => setIsSheetOpen(true);
   const closeSheet = (): void => setIsSheetOpen(false);
 
   const control = (

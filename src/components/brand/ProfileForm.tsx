@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeleteProfile, useSaveProfile } from '@/api/brand';
+import { useSaveProfile } from '@/api/brand';
 import type { StyleProfile, StyleProfileInput } from '@/api/types';
 import { ThumbnailFrame } from '@/components/thumbnail';
 import { Screen, showToast } from '@/components/ui';
@@ -12,7 +12,7 @@ import { createProfileSchema, type ProfileFormValues } from '@/lib/profileForm';
 import { spacing } from '@/theme';
 
 import { ColorField } from './ColorField';
-import { DeleteAction } from './DeleteAction';
+import { DeleteBrandItemButton } from './DeleteBrandItemButton';
 import { FontField } from './FontField';
 import { NameField } from './NameField';
 import { PickerField } from './PickerField';
@@ -55,7 +55,9 @@ export function ProfileForm({ library, profile }: ProfileFormProps): ReactElemen
   return (
     <Screen
       title={profile ? 'Edit profile' : 'New profile'}
-      headerRight={profile && <DeleteProfileAction profile={profile} onDeleted={closeScreen} />}
+      headerRight={
+        profile && <DeleteBrandItemButton kind="profile" item={profile} onDeleted={closeScreen} />
+      }
       footer={
         <SaveFooter
           label="Save profile"
@@ -95,18 +97,6 @@ function LivePreview(): ReactElement {
         <ProfilePreview profile={{ colors, fonts, mood, composition }} />
       </ThumbnailFrame>
     </View>
-  );
-}
-
-interface DeleteProfileActionProps {
-  profile: StyleProfile;
-  onDeleted: () => void;
-}
-
-function DeleteProfileAction({ profile, onDeleted }: DeleteProfileActionProps): ReactElement {
-  const deletion = useDeleteProfile(profile.id);
-  return (
-    <DeleteAction noun="profile" name={profile.name} deletion={deletion} onDeleted={onDeleted} />
   );
 }
 

@@ -6,7 +6,7 @@ import type { Comparison, Grade } from '@/api/types';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { SelectionImage } from '@/components/upload/SelectionImage';
 import { getSelectionAspectRatio, type ImageSelection } from '@/lib/imageSelection';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { colors, imageArea, imageCard, radii, spacing } from '@/theme';
 
 /** A narrower image is letterboxed, so that the scores stay in view. */
 const MIN_ASPECT_RATIO = 9 / 16;
@@ -54,7 +54,7 @@ function OptionCard({
   const outcome = isWinner ? 'Winner' : isTied && 'Tie';
   const content = (
     <>
-      <View style={[styles.imageArea, { aspectRatio }]}>
+      <View style={[imageArea, { aspectRatio }]}>
         <SelectionImage selection={selection} />
       </View>
       <View style={styles.caption}>
@@ -93,22 +93,8 @@ function OptionCard({
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: spacing.sm },
-  card: {
-    flex: 1,
-    padding: spacing.xs,
-    borderRadius: radii.frame,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
+  card: { ...imageCard, flex: 1, padding: spacing.xs, borderWidth: 2, borderColor: colors.surface },
   winnerCard: { borderColor: colors.success },
-  imageArea: {
-    width: '100%',
-    borderRadius: radii.image,
-    overflow: 'hidden',
-    backgroundColor: colors.track,
-  },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Comparison } from '@/api/types';
-import { Icon, ListRow } from '@/components/ui';
+import { IconCircle, ListRow } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
-import { colors, radii } from '@/theme';
 
 const OUTCOMES = {
   win: { label: 'Won', icon: 'trophy', color: 'success', background: 'successSubtle' },
@@ -28,9 +26,12 @@ export function ComparisonRow({ comparison, thumbnailId }: ComparisonRowProps): 
   return (
     <ListRow
       leading={
-        <View style={[styles.icon, { backgroundColor: colors[outcome.background] }]}>
-          <Icon name={outcome.icon} color={outcome.color} />
-        </View>
+        <IconCircle
+          name={outcome.icon}
+          diameter={40}
+          color={outcome.color}
+          background={outcome.background}
+        />
       }
       title={`${outcome.label}, ${ownGrade.overall} to ${otherGrade.overall}`}
       subtitle={formatDateTime(comparison.createdAt)}
@@ -38,13 +39,3 @@ export function ComparisonRow({ comparison, thumbnailId }: ComparisonRowProps): 
     />
   );
 }
-
-const styles = StyleSheet.create({
-  icon: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-});

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { playHaptic } from '@/lib/haptics';
 import { colors, radii, spacing } from '@/theme';
 
 const RING_OFFSET = 3;
@@ -34,10 +33,8 @@ export function ImageOption({
       role={role}
       aria-label={label}
       aria-checked={checked}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
+      haptic="selection"
+      onPress={onPress}
       style={[styles.option, style]}
     >
       <View aria-hidden>

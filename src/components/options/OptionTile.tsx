@@ -2,7 +2,6 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { playHaptic } from '@/lib/haptics';
 import { colors, radii, spacing } from '@/theme';
 
 export const OPTION_TILE_HEIGHT = 64;
@@ -50,10 +49,8 @@ export function OptionTile({ label, selected, onPress, children }: OptionTilePro
       role="radio"
       aria-label={label}
       aria-checked={selected}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
+      haptic="selection"
+      onPress={onPress}
       style={[styles.tile, selected && styles.selectedTile]}
     >
       <View style={styles.glyph}>{children}</View>

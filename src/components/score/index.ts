@@ -1,4 +1,3 @@
-export { CriteriaBars } from './CriteriaBars';
 export { FeedbackCard } from './FeedbackCard';
 export { GradeBadge } from './GradeBadge';
 export { ScoreBar } from './ScoreBar';

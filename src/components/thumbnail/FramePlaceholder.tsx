@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Icon } from '@/components/ui';
 import { useLoopProgress } from '@/lib/motion';
-import { colors, radii } from '@/theme';
+import { colors, placeholderArea } from '@/theme';
 
 const LOOP_DURATION_MS = 1600;
 
@@ -15,7 +15,7 @@ export type PlaceholderVariant = 'loading' | 'empty';
 export function FramePlaceholder({ variant }: { variant: PlaceholderVariant }): ReactElement {
   if (variant === 'loading') return <LoadingPlaceholder />;
   return (
-    <View style={[styles.fill, styles.empty]}>
+    <View style={[styles.fill, placeholderArea]}>
       <Icon name="image-outline" size={48} color="neutralFill" />
     </View>
   );
@@ -53,11 +53,4 @@ function LoadingPlaceholder(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  empty: {
-    borderRadius: radii.image,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 });

@@ -6,7 +6,7 @@ import { GradeBadge } from '@/components/score';
 import { Text, Touchable, useIsLargeText } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { describeLetter } from '@/lib/scores';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { imageArea, imageCard, spacing } from '@/theme';
 
 import { getThumbnailTitle } from './getThumbnailTitle';
 import { StoredImage } from './StoredImage';
@@ -59,7 +59,7 @@ export const ThumbnailCard = memo(function ThumbnailCard({
       onPress={() => onPress(thumbnail)}
       style={[styles.card, { width }, style]}
     >
-      <View style={[styles.imageArea, { aspectRatio: areaRatio }]}>
+      <View style={[imageArea, { aspectRatio: areaRatio }]}>
         {isLetterboxed && (
           <StoredImage imageKey={thumbnail.previewKey} blurRadius={16} style={styles.backdrop} />
         )}
@@ -85,18 +85,7 @@ export const ThumbnailCard = memo(function ThumbnailCard({
 });
 
 const styles = StyleSheet.create({
-  card: {
-    padding: THUMBNAIL_CARD_PADDING,
-    borderRadius: radii.frame,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
-  imageArea: {
-    width: '100%',
-    borderRadius: radii.image,
-    overflow: 'hidden',
-    backgroundColor: colors.track,
-  },
+  card: { ...imageCard, padding: THUMBNAIL_CARD_PADDING },
   // The overhang hides the blur's transparent edge.
   backdrop: { position: 'absolute', inset: -spacing.xxl, opacity: 0.55 },
   caption: {

@@ -9,7 +9,7 @@ import {
 
 import type { Thumbnail } from '@/api/types';
 import { FrameDecoration, Text, Touchable } from '@/components/ui';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { imageArea, imageCard, shadows, spacing } from '@/theme';
 
 import { FramePlaceholder, type PlaceholderVariant } from './FramePlaceholder';
 import { getThumbnailTitle } from './getThumbnailTitle';
@@ -63,7 +63,7 @@ export function ThumbnailFrame({
 
   const frame = (
     <View style={[styles.frame, { transform: [{ rotate: `${rotation}deg` }] }]}>
-      <View style={[styles.imageArea, { aspectRatio }]}>
+      <View style={[imageArea, { aspectRatio }]}>
         {thumbnail && (
           <StoredImage
             imageKey={thumbnail.imageKey}
@@ -119,18 +119,7 @@ function FrameCaption({ text, detail }: { text?: string; detail?: string }): Rea
 const styles = StyleSheet.create({
   container: { width: '100%', alignSelf: 'center' },
   decorationInset: { marginTop: spacing.sm },
-  frame: {
-    padding: FRAME_PADDING,
-    borderRadius: radii.frame,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
-  },
-  imageArea: {
-    width: '100%',
-    borderRadius: radii.image,
-    overflow: 'hidden',
-    backgroundColor: colors.track,
-  },
+  frame: { ...imageCard, padding: FRAME_PADDING, boxShadow: shadows.raised },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress' | 'disabled'> {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, spacing } from '@/theme';
+import { colors, placeholderArea, radii, shadows, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -79,13 +79,5 @@ const styles = StyleSheet.create({
   backFrame: { top: '6%', left: '3%', width: '68%', height: '63%', transform: 'rotate(-8deg)' },
   frontFrame: { bottom: '3%', right: '2%', width: '74%', height: '70%', transform: 'rotate(4deg)' },
   filledImage: { flex: 1, borderRadius: radii.image, backgroundColor: colors.track },
-  outlinedImage: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.image,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-  },
+  outlinedImage: { ...placeholderArea, flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeError } from '@/api/errors';
+import { navigateBack } from '@/lib/navigateBack';
 
 import { Button } from './Button';
 import { StatusCard } from './StatusCard';
@@ -12,7 +13,7 @@ interface ErrorCardProps {
   retrying?: boolean;
 }
 
-/** Explains a failed request and offers Retry, unless the resource no longer exists. */
+/** Explains a failed request and offers Retry, or a way back if the resource no longer exists. */
 export function ErrorCard({ error, onRetry, retrying = false }: ErrorCardProps): ReactElement {
   const { code, title, message } = describeError(error);
   useAnnouncement(`${title}. ${message}`);
@@ -23,6 +24,9 @@ export function ErrorCard({ error, onRetry, retrying = false }: ErrorCardProps):
       title={title}
       message={message}
     >
+      {code === 'not_found' && (
+        <Button variant="secondary" label="Go back" onPress={navigateBack} />
+      )}
       {onRetry && code !== 'not_found' && (
         <Button
           variant="secondary"

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-export type NoticeTone = 'info' | 'success' | 'warning' | 'error';
+type NoticeTone = 'info' | 'success' | 'warning' | 'error';
 
 const TONES: Record<NoticeTone, { icon: IconName; color: ColorName; background: ColorName }> = {
   info: { icon: 'information-circle-outline', color: 'textSecondary', background: 'track' },

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { playHaptic } from '@/lib/haptics';
 import { colors, radii, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -30,10 +29,8 @@ export function OptionRow({
       role="radio"
       aria-label={label}
       aria-checked={selected}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
+      haptic="selection"
+      onPress={onPress}
       style={[styles.row, selected && styles.selected]}
     >
       {leading}

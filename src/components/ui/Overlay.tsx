@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   Modal,
   Platform,
   Pressable,
@@ -38,6 +39,11 @@ export function Overlay({
   useEffect(() => {
     if (Platform.OS === 'android' && wasVisible.current && !visible) handleDismiss();
     wasVisible.current = visible;
+  }, [visible]);
+
+  // The keyboard of the screen below would cover the modal's content.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
   }, [visible]);
 
   return (

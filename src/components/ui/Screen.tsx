@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
-import { DotPattern } from './DotPattern';
+import { BackgroundPattern } from './BackgroundPattern';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderVariant } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
-export interface ScreenProps {
+interface ScreenProps {
   header?: HeaderVariant | 'none';
   title?: string;
   headerRight?: ReactNode;
@@ -50,7 +50,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <DotPattern />
+      <BackgroundPattern variant="dots" />
       <OfflineBanner message={offlineMessage} />
       {header !== 'none' && (
         <ScreenHeader variant={header} title={title} trailing={headerRight} onBack={onBack} />

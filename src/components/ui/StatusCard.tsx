@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 interface StatusCardProps {
@@ -26,9 +27,7 @@ export function StatusCard({
 }: StatusCardProps): ReactElement {
   return (
     <Card style={[styles.card, style]}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={24} color="accent" />
-      </View>
+      <IconCircle name={icon} />
       <Text variant="subheading" role="heading" align="center">
         {title}
       </Text>
@@ -42,14 +41,5 @@ export function StatusCard({
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
-  iconCircle: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSubtle,
-  },
   action: { alignSelf: 'stretch', marginTop: spacing.md },
 });

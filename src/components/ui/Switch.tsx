@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolateColor, useAnimatedStyle } from 'react-native-reanimated';
 
-import { playHaptic } from '@/lib/haptics';
 import { durations, useAnimatedTarget } from '@/lib/motion';
 import { colors, radii, shadows, sizes } from '@/theme';
 
@@ -36,10 +35,8 @@ export function Switch({ label, value, onValueChange, disabled }: SwitchProps): 
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => {
-        playHaptic('selection');
-        onValueChange(!value);
-      }}
+      haptic="selection"
+      onPress={() => onValueChange(!value)}
       style={styles.touchTarget}
     >
       <Animated.View style={[styles.track, disabled && styles.disabled, trackStyle]}>

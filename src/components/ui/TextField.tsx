@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colors, radii, sizes, spacing, textStyles } from '@/theme';
+import { colors, radii, selectedBorder, sizes, spacing, textStyles } from '@/theme';
 
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
@@ -68,7 +68,7 @@ export function TextField({
           styles.input,
           props.multiline && styles.multiline,
           error ? styles.invalid : null,
-          isFocused && styles.focused,
+          isFocused && selectedBorder,
           style,
         ]}
       />
@@ -99,10 +99,4 @@ const styles = StyleSheet.create({
   },
   multiline: { textAlignVertical: 'top' },
   invalid: { borderColor: colors.accent },
-  focused: {
-    borderColor: colors.accent,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-    outlineColor: colors.accent,
-  },
 });

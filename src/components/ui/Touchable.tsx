@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { playHaptic, type HapticType } from '@/lib/haptics';
 import { durations } from '@/lib/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -14,11 +15,19 @@ export interface TouchableProps extends Omit<
 > {
   /** `opacity` and `transform` are overridden by the press animation. */
   style?: StyleProp<ViewStyle>;
+  /** Plays on each press, before `onPress`. */
+  haptic?: HapticType;
   children?: ReactNode;
 }
 
 /** A Pressable that scales down while it is pressed. */
-export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  haptic,
+  onPress,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: 1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
@@ -29,6 +38,10 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
     <AnimatedPressable
       {...props}
       role={role}
+      onPress={(event) => {
+        if (haptic) playHaptic(haptic);
+        onPress?.(event);
+      }}
       onPressIn={() => pressProgress.set(withTiming(1, { duration: durations.press }))}
       onPressOut={() => pressProgress.set(withTiming(0, { duration: durations.short }))}
       style={[style, pressStyle]}

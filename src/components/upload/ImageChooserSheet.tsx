@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useThumbnails } from '@/api/thumbnails';
+import { loadNextPage, useThumbnails } from '@/api/thumbnails';
 import type { Thumbnail } from '@/api/types';
-import { ThumbnailCard, ThumbnailCardSkeleton } from '@/components/thumbnail';
+import { NextPageStatus, ThumbnailCard, ThumbnailCardSkeleton } from '@/components/thumbnail';
 import {
   Card,
   ListRow,
@@ -70,9 +70,7 @@ function ChooserList({
           style={styles.card}
         />
       )}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-      }}
+      onEndReached={() => void loadNextPage(query)}
       ListHeaderComponent={
         <View style={styles.header}>
           <Card style={styles.photosCard}>
@@ -96,7 +94,7 @@ function ChooserList({
           </Text>
         )
       }
-      ListFooterComponent={query.isFetchingNextPage ? <RowSkeleton /> : null}
+      ListFooterComponent={<NextPageStatus query={query} />}
       columnWrapperStyle={styles.row}
       contentContainerStyle={styles.content}
     />

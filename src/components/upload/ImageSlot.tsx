@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getThumbnailTitle } from '@/components/thumbnail';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { IconCircle, Text, Touchable } from '@/components/ui';
 import type { ImageSelection } from '@/lib/imageSelection';
-import { colors, radii, shadows, sizes, spacing } from '@/theme';
+import { colors, imageArea, imageCard, placeholderArea, spacing } from '@/theme';
 
 import { SelectionImage } from './SelectionImage';
 
@@ -42,9 +42,7 @@ export function ImageSlot({
         {isLoading && <ActivityIndicator color={colors.accent} />}
         {!selection && !isLoading && (
           <>
-            <View style={styles.addIcon}>
-              <Icon name="add" size={26} color="accent" />
-            </View>
+            <IconCircle name="add" />
             <Text variant="bodySmall" color="textSecondary" align="center">
               From Photos or your gallery
             </Text>
@@ -65,35 +63,9 @@ export function ImageSlot({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    padding: spacing.sm,
-    borderRadius: radii.frame,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
-  imageArea: {
-    width: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.image,
-    overflow: 'hidden',
-    backgroundColor: colors.track,
-  },
-  emptyArea: {
-    gap: spacing.sm,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  addIcon: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSubtle,
-  },
+  frame: { ...imageCard, padding: spacing.sm },
+  imageArea: { ...imageArea, justifyContent: 'center' },
+  emptyArea: { ...placeholderArea, gap: spacing.sm },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

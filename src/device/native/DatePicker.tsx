@@ -25,7 +25,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       {...handlers}
       accessibilityLabel={props.label}
       value={props.value}
-      minimumDate={props.minimumDate}
+
       maximumDate={props.maximumDate}
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
