@@ -14,8 +14,13 @@ const newer = buildThumbnail({
   styleId: undefined,
 });
 
-function cacheList(filters: object, items: Thumbnail[], updatedAt = 1) {
-  const page = { items, nextCursor: null, totalCount: items.length };
+function cacheList(
+  filters: object,
+  items: Thumbnail[],
+  updatedAt = 1,
+  nextCursor: string | null = null,
+) {
+  const page = { items, nextCursor, totalCount: items.length };
   const data = { pages: [page], pageParams: [''] };
   queryClient.setQueryData(queryKeys.thumbnails.list(filters), data, { updatedAt });
 }
@@ -37,6 +42,27 @@ describe('listCachedThumbnails', () => {
     expect(listCachedThumbnails(queryClient)).toEqual([graded]);
   });
 
+  it('omits a thumbnail that a newer list shows to be deleted', () => {
+    cacheList({ platform: 'tiktok' }, [newer], 1);
+    cacheList({}, [older], 2, 'page-2');
+
+    expect(listCachedThumbnails(queryClient)).toEqual([older]);
+  });
+
+  it('keeps a thumbnail past the loaded pages of a newer list', () => {
+    cacheList({ style: 'food' }, [older], 1);
+    cacheList({}, [newer], 2, 'page-2');
+
+    expect(listCachedThumbnails(queryClient)).toEqual([newer, older]);
+  });
+
+  it("keeps a thumbnail outside a newer list's filters", () => {
+    cacheList({}, [newer, older], 1);
+    cacheList({ style: 'food' }, [older], 2);
+
+    expect(listCachedThumbnails(queryClient)).toEqual([newer, older]);
+  });
+
   it.each([
     [{ platform: 'tiktok' }, ['newer']],
     [{ style: 'food' }, ['older']],
@@ -55,6 +81,15 @@ describe('removeCachedThumbnail', () => {
   it('removes the thumbnail from every list', () => {
     cacheList({}, [newer, older]);
     cacheList({ style: 'food' }, [older]);
+
+    removeCachedThumbnail(queryClient, 'older');
+
+    expect(listCachedThumbnails(queryClient)).toEqual([newer]);
+  });
+
+  it('keeps the thumbnails that only a newer list holds', () => {
+    cacheList({}, [older], 1);
+    cacheList({ platform: 'tiktok' }, [newer], 2);
 
     removeCachedThumbnail(queryClient, 'older');
 

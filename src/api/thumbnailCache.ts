@@ -8,26 +8,56 @@ export type ThumbnailFilters = Omit<ThumbnailQuery, 'cursor' | 'limit'>;
 
 type ThumbnailPages = InfiniteData<ThumbnailPage>;
 
+interface CachedList {
+  filters: ThumbnailFilters;
+  items: Thumbnail[];
+  /** Whether the last page is loaded. */
+  isComplete: boolean;
+  updatedAt: number;
+}
+
 /** Returns the cached thumbnails that match `filters`, newest first, as the server would. */
 export function listCachedThumbnails(
   queryClient: QueryClient,
   filters: ThumbnailFilters = {},
 ): Thumbnail[] {
-  const lists = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.thumbnails.lists })
-    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt);
+  const lists = getCachedLists(queryClient);
+  const thumbnails = lists.flatMap((list) => {
+    const newerLists = lists.filter(({ updatedAt }) => updatedAt > list.updatedAt);
+    // A newer list whose range includes a thumbnail either holds it or shows that it was deleted.
+    return list.items.filter((item) => !newerLists.some((newer) => isInRange(item, newer)));
+  });
 
   // Later entries overwrite earlier ones, so each thumbnail comes from the newest response.
-  const thumbnailsById = new Map(
-    lists
-      .flatMap((list) => queryClient.getQueryData<ThumbnailPages>(list.queryKey)?.pages ?? [])
-      .flatMap((page) => page.items)
-      .map((thumbnail) => [thumbnail.id, thumbnail]),
-  );
+  const thumbnailsById = new Map(thumbnails.map((thumbnail) => [thumbnail.id, thumbnail]));
   return [...thumbnailsById.values()]
     .filter((thumbnail) => matchesFilters(thumbnail, filters))
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+}
+
+/** Returns the lists that have data, least recently fetched first. */
+function getCachedLists(queryClient: QueryClient): CachedList[] {
+  return queryClient
+    .getQueriesData<ThumbnailPages>({ queryKey: queryKeys.thumbnails.lists })
+    .flatMap(([queryKey, data]) =>
+      data
+        ? {
+            filters: queryKey.at(-1) as ThumbnailFilters,
+            items: data.pages.flatMap((page) => page.items),
+            isComplete: !data.pages.at(-1)?.nextCursor,
+            updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
+          }
+        : [],
+    )
+    .sort((first, second) => first.updatedAt - second.updatedAt);
+}
+
+/** Reports whether the loaded pages of `list` would hold `thumbnail` if it existed. */
+function isInRange(thumbnail: Thumbnail, { filters, items, isComplete }: CachedList): boolean {
+  const oldest = items.at(-1);
+  const isAboveOldest =
+    oldest !== undefined && Date.parse(thumbnail.createdAt) > Date.parse(oldest.createdAt);
+  return matchesFilters(thumbnail, filters) && (isComplete || isAboveOldest);
 }
 
 function matchesFilters(thumbnail: Thumbnail, filters: ThumbnailFilters): boolean {
@@ -44,10 +74,16 @@ function matchesFilters(thumbnail: Thumbnail, filters: ThumbnailFilters): boolea
 
 /** Removes a deleted thumbnail from every cached list, with its cached grades and comparisons. */
 export function removeCachedThumbnail(queryClient: QueryClient, id: string): void {
-  queryClient.setQueriesData<ThumbnailPages>(
-    { queryKey: queryKeys.thumbnails.lists },
-    (list) => list && removeFromPages(list, id),
-  );
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.thumbnails.lists })) {
+    // Keeping `updatedAt` stops an old list from outranking a newer response.
+    queryClient.setQueryData<ThumbnailPages>(
+      queryKey,
+      (list) => list && removeFromPages(list, id),
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
 
   const detail = queryClient.getQueryData<ThumbnailDetail>(queryKeys.thumbnails.detail(id));
   const queryKeysToRemove = [

@@ -1,14 +1,15 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '@/api/network';
-import type { ThumbnailList } from '@/api/thumbnails';
+import { loadNextPage, type ThumbnailList } from '@/api/thumbnails';
 import type { Thumbnail } from '@/api/types';
-import { ThumbnailCard } from '@/components/thumbnail';
-import { FadeIn, Notice, RefreshErrorNotice, useRefreshControl } from '@/components/ui';
-import { colors, spacing } from '@/theme';
+import { NextPageStatus, ThumbnailCard } from '@/components/thumbnail';
+import { FadeIn, RefreshErrorNotice, useRefreshControl } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import { GalleryCell } from './GalleryCell';
 
 const COLUMN_COUNT = 2;
 /** Half of the gap between cards. */
@@ -35,12 +36,6 @@ type GalleryGridProps = Pick<ThumbnailList, 'thumbnails' | 'query'>;
 export function GalleryGrid({ thumbnails, query }: GalleryGridProps): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
 
-  async function loadNextPage(): Promise<void> {
-    // Fetching a page would cancel a running refetch and keep stale pages, so await that first.
-    if (query.isRefetching || query.isPaused) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FadeIn style={styles.container}>
       <RefreshErrorNotice query={query} style={styles.refreshError} />
@@ -49,47 +44,18 @@ export function GalleryGrid({ thumbnails, query }: GalleryGridProps): ReactEleme
         numColumns={COLUMN_COUNT}
         data={thumbnails}
         renderItem={renderItem}
+        CellRendererComponent={GalleryCell}
         keyExtractor={getItemKey}
         // The default keeps the old first row in view, which would hide a new thumbnail above it.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => void loadNextPage()}
+        onEndReached={() => void loadNextPage(query)}
         onEndReachedThreshold={1.5}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
-        ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+        ListFooterComponent={<NextPageStatus query={query} style={styles.footer} />}
       />
     </FadeIn>
-  );
-}
-
-function NextPageStatus({ query }: Pick<ThumbnailList, 'query'>): ReactElement {
-  if (!useIsOnline()) {
-    return (
-      <Notice
-        icon="cloud-offline-outline"
-        message="Older thumbnails will load when you're back online."
-        style={styles.footer}
-      />
-    );
-  }
-  if (query.isFetchNextPageError && !query.isFetching) {
-    return (
-      <Notice
-        tone="error"
-        message="Couldn't load older thumbnails."
-        actionLabel="Retry"
-        onAction={() => void query.fetchNextPage()}
-        style={styles.footer}
-      />
-    );
-  }
-  return (
-    <ActivityIndicator
-      aria-label="Loading older thumbnails"
-      color={colors.accent}
-      style={styles.footer}
-    />
   );
 }
 

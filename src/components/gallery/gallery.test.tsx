@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { endOfDay, startOfDay } from 'date-fns';
 
+import { queryClient } from '@/api/queryClient';
+import { removeCachedThumbnail } from '@/api/thumbnailCache';
 import {
   buildThumbnail,
   errorResponse,
@@ -97,6 +99,18 @@ describe('Gallery', () => {
 
     expect(await screen.findByText("Couldn't load older thumbnails.")).toBeOnTheScreen();
     expect(screen.getByText('Alone in the Alps')).toBeOnTheScreen();
+  });
+
+  it('ignores a layout event that arrives after its thumbnail left the grid', async () => {
+    stubApi({ 'GET /thumbnails': listThumbnails });
+    await renderApp('/gallery');
+    let cell = await screen.findByText('48 hours in Bali');
+    while (!cell.props.onLayout) cell = cell.parent!;
+    const { onLayout } = cell.props;
+    act(() => removeCachedThumbnail(queryClient, 'bali'));
+    await screen.findByText('1 thumbnail');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 100, height: 100 } } })).not.toThrow();
   });
 
   it('sends the selected filters together', async () => {
