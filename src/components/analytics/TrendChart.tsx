@@ -55,7 +55,8 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait, which VoiceOver's swipes need, to no `role` value.
+        accessibilityRole="adjustable"
         aria-label={summarizeTrend(trend)}
         aria-valuetext={selectedLabel}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -3,7 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { refreshBilling } from '@/api/billing';
 import type { Billing, Plan, PlanId, Usage } from '@/api/types';
-import { Button, EmptyState, FadeIn, Notice, Screen, Text, UnderlinedTitle } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  FadeIn,
+  Notice,
+  Screen,
+  Text,
+  UnderlinedTitle,
+  useIsLargeText,
+} from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { navigateBack } from '@/lib/navigateBack';
 import {
   describePaywallReason,
@@ -35,6 +45,8 @@ export function PlanChooser({
   wasCheckoutCanceled,
 }: PlanChooserProps): ReactElement {
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const subscription = getLiveSubscription(billing);
   const { title, message } = describePaywallReason(reason, usage, subscription);
 
@@ -62,8 +74,14 @@ export function PlanChooser({
     return price && formatPrice(price);
   }
 
-  const selectedPlanId = chosenPlanId ?? findRecommendedPlan(plans, usage, reason)?.id;
+  const recommendedPlan = findRecommendedPlan(plans, usage, reason);
+  const selectedPlanId = chosenPlanId ?? recommendedPlan?.id;
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId && isSelectable(plan));
+  // Where the three cards do not fit, the preselected one leads, so that it is in view.
+  const orderedPlans =
+    recommendedPlan && (isShortWindow || isLargeText)
+      ? [recommendedPlan, ...plans.filter((plan) => plan !== recommendedPlan).reverse()]
+      : plans;
 
   return (
     <Screen
@@ -92,7 +110,7 @@ export function PlanChooser({
         />
       )}
       <View role="radiogroup" aria-label="Plans" style={styles.plans}>
-        {plans.map((plan, index) => (
+        {orderedPlans.map((plan, index) => (
           <FadeIn key={plan.id} index={index}>
             <PlanCard
               plan={plan}

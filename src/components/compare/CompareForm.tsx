@@ -13,6 +13,7 @@ import { SubmitFooter } from '@/components/upload/SubmitFooter';
 import { useImageChooser } from '@/components/upload/useImageChooser';
 import { useAIRequest } from '@/hooks/useAIRequest';
 import { useImageSlots } from '@/hooks/useImageSlots';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { playHaptic } from '@/lib/haptics';
 import { suggestPlatform } from '@/lib/imageSelection';
 import { colors, radii, spacing } from '@/theme';
@@ -23,9 +24,12 @@ export const COMPARE_TITLE = 'Compare two';
 
 const STEPS = ['Got both images', 'Sending them to the AI', 'Scoring each on its own'] as const;
 const SLOT_ASPECT_RATIO = 16 / 9;
+/** Letterboxes the images, so that the platform picker starts above the footer. */
+const SHORT_WINDOW_SLOT_ASPECT_RATIO = 2.6;
 
 export function CompareForm({ initialThumbnail }: { initialThumbnail?: Thumbnail }): ReactElement {
   const platforms = useConfig().data?.platforms ?? [];
+  const isShortWindow = useIsShortWindow();
   const slots = useImageSlots([initialThumbnail, undefined]);
   const { openChooser, loadingIndex, chooserSheet } = useImageChooser(slots);
   const [selectionA, selectionB] = slots.selections;
@@ -55,7 +59,7 @@ export function CompareForm({ initialThumbnail }: { initialThumbnail?: Thumbnail
       <ImageSlot
         label={label}
         selection={slots.selections[index]}
-        aspectRatio={SLOT_ASPECT_RATIO}
+        aspectRatio={isShortWindow ? SHORT_WINDOW_SLOT_ASPECT_RATIO : SLOT_ASPECT_RATIO}
         isLoading={loadingIndex === index}
         onPress={() => openChooser(index)}
       />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Thumbnail } from '@/api/types';
 import { ThumbnailFrame } from '@/components/thumbnail';
@@ -11,14 +11,16 @@ import { colors, radii, spacing } from '@/theme';
 
 import { ImageViewer } from './ImageViewer';
 
-/** The header truncates a longer title, so it is repeated in full under the image. */
-const MAX_HEADER_TITLE_LENGTH = 20;
+/** With less window width than this a character, the header truncates the title. */
+const WINDOW_WIDTH_PER_CHARACTER = 20;
 
 /** The image, which opens full screen, with its platform, style and date. */
 export function ThumbnailOverview({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
   const { getPlatformName, getStyleName } = useCatalogNames();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { title = '', platform, styleId } = thumbnail;
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleTruncated = title.length * WINDOW_WIDTH_PER_CHARACTER * fontScale > width;
 
   return (
     <>
@@ -27,7 +29,7 @@ export function ThumbnailOverview({ thumbnail }: { thumbnail: Thumbnail }): Reac
           <Icon name="expand-outline" size={16} color="textInverse" />
         </View>
       </ThumbnailFrame>
-      {title.length > MAX_HEADER_TITLE_LENGTH && (
+      {isTitleTruncated && (
         <Text variant="bodyStrong" selectable>
           {title}
         </Text>
