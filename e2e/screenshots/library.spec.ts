@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import { API_ORIGIN, captureScreen, createPng, expect, readBody, signUp, test } from '../support';
-import { getThumbnailCards, populateGallery } from '../support/library';
+import {
+  backdateHistory,
+  getThumbnailCards,
+  populateGallery,
+  selectFilter,
+} from '../support/library';
 
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -50,6 +55,34 @@ test('gallery after a failed refresh', async ({ page }) => {
   await captureState(page, 'gallery-refresh-error', "Couldn't refresh");
 });
 
+test('gallery without its next page', async ({ page, context }) => {
+  const account = await signUp(page);
+  await account.generateThumbnail();
+  await account.generateThumbnail({ title: 'Alone in the Alps', styleId: 'cinematic' });
+  const json = await readBody(account.api.GET('/thumbnails'));
+  await page.route(`${API_ORIGIN}/thumbnails`, (route) =>
+    route.fulfill({ json: { ...json, nextCursor: 'page-2', totalCount: 32 } }),
+  );
+  await page.route(`${API_ORIGIN}/thumbnails?cursor=*`, (route) => route.abort());
+
+  await page.goto('/gallery');
+  await captureState(page, 'gallery-next-page-error', "Couldn't load older thumbnails");
+
+  await context.setOffline(true);
+  await captureState(page, 'gallery-next-page-offline', 'Older thumbnails will load');
+});
+
+test('gallery offline with nothing saved', async ({ page, context }) => {
+  await signUp(page);
+  await page.route(`${API_ORIGIN}/thumbnails`, () => undefined);
+  await page.goto('/gallery');
+  await expect(page.getByRole('progressbar', { name: 'Loading your gallery' })).toBeVisible();
+
+  await context.setOffline(true);
+  await selectFilter(page, 'Source', 'Uploaded');
+  await captureState(page, 'gallery-not-saved', 'Not saved on this phone yet');
+});
+
 test('thumbnail detail', async ({ page, context }) => {
   const account = await signUp(page, 'pro');
   const [newest, other, portrait] = await populateGallery(account);
@@ -88,7 +121,9 @@ test('ungraded thumbnail detail', async ({ page }) => {
 });
 
 test('analytics', async ({ page, context }) => {
-  await populateGallery(await signUp(page, 'pro'));
+  const account = await signUp(page, 'pro');
+  await populateGallery(account);
+  await backdateHistory(account);
   await page.goto('/analytics');
   await captureState(page, 'analytics', 'Score trend');
   await captureState(page, 'analytics-full', 'Weakest criteria', 1800);
@@ -119,7 +154,9 @@ test('analytics with a long history', async ({ page }) => {
 });
 
 test('locked analytics', async ({ page }) => {
-  await populateGallery(await signUp(page, 'creator'));
+  const account = await signUp(page, 'creator');
+  await populateGallery(account);
+  await backdateHistory(account);
   await page.goto('/analytics');
   await captureState(page, 'analytics-locked', 'Upgrade to Pro', 1200);
 });

@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { configureAI } from './devServer';
 
 /** The addresses that the preview uses by default. Chromium maps them to this run's ports. */
-export const PREVIEW_ORIGIN = 'http://localhost:8081';
+const PREVIEW_ORIGIN = 'http://localhost:8081';
 export const API_ORIGIN = 'http://localhost:8080';
 
 export const test = base.extend({

@@ -34,6 +34,7 @@ async function deleteRedisKeys(runId: string): Promise<void> {
 async function startApi(port: number): Promise<() => Promise<void>> {
   const binaryPath = buildDevServer();
   const runId = `thumbstamp_e2e_${randomBytes(6).toString('hex')}`;
+  process.env.E2E_DATABASE_NAME = runId;
   const storageDirectory = mkdtempSync(path.join(tmpdir(), runId));
   mkdirSync(path.dirname(SERVER_LOG_PATH), { recursive: true });
   const logFile = openSync(SERVER_LOG_PATH, 'w');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { executeStatement } from '../../scripts/lib/services';
 import type { GenerateRequest, Thumbnail } from '../../src/api/types';
 import type { Account } from './account';
 
@@ -26,6 +27,19 @@ export async function populateGallery(account: Account): Promise<Thumbnail[]> {
     thumbnails.unshift(thumbnail);
   }
   return thumbnails;
+}
+
+/** Spreads the account's thumbnails and grades over the last four months, in their order. */
+export async function backdateHistory(account: Account): Promise<void> {
+  for (const table of ['thumbnails', 'grades']) {
+    await executeStatement(
+      `UPDATE ${table} SET created_at = now() - ranked.age * interval '120 days'
+       FROM (SELECT id, percent_rank() OVER (ORDER BY created_at DESC) AS age FROM ${table}
+             WHERE user_id = (SELECT id FROM users WHERE email = '${account.email}')) AS ranked
+       WHERE ${table}.id = ranked.id`,
+      process.env.E2E_DATABASE_NAME,
+    );
+  }
 }
 
 export function getThumbnailCards(page: Page) {

@@ -15,10 +15,13 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.toString();
 }
 
-/** Runs `statement` in PostgreSQL's maintenance database. */
-export async function executeStatement(statement: string): Promise<void> {
+/** Runs `statement` in `databaseName`, by default PostgreSQL's maintenance database. */
+export async function executeStatement(
+  statement: string,
+  databaseName = 'postgres',
+): Promise<void> {
   const client = new Client({
-    connectionString: getDatabaseUrl('postgres'),
+    connectionString: getDatabaseUrl(databaseName),
     connectionTimeoutMillis: 5_000,
   });
   await client.connect();
