@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
 
@@ -11,6 +11,8 @@ type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'link';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress' | 'disabled'> {
   label: string;
+  /** A second line under `label`, such as the action's cost. */
+  detail?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -30,6 +32,7 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'primary',
   icon,
@@ -46,6 +49,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={detail}
       aria-busy={loading}
       {...props}
       disabled={disabled || loading}
@@ -53,20 +57,23 @@ export function Button({
       style={[
         styles.base,
         variantStyles[variant],
+        detail ? styles.withDetail : null,
         looksDisabled && !isLink && styles.disabled,
         style,
       ]}
     >
       {loading && <ActivityIndicator size="small" color={colors[contentColor]} aria-hidden />}
       {!loading && icon && <Icon name={icon} size={isLink ? 18 : 20} color={contentColor} />}
-      <Text
-        variant={isLink ? 'label' : 'bodyStrong'}
-        color={contentColor}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.text}>
+        <Text variant={isLink ? 'label' : 'bodyStrong'} color={contentColor} align="center">
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={contentColor} align="center">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -84,7 +91,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   disabled: { backgroundColor: colors.track, borderColor: colors.border },
-  label: { flexShrink: 1 },
+  withDetail: { paddingVertical: spacing.xs },
+  text: { flexShrink: 1 },
 });
 
 const variantStyles = StyleSheet.create<Record<ButtonVariant, ViewStyle>>({
