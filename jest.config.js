@@ -1,5 +1,6 @@
 module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.{ts,tsx}'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },

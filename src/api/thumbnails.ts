@@ -15,6 +15,7 @@ import {
 import { useMemo } from 'react';
 
 import { requestApi } from './client';
+import { getErrorCode } from './errors';
 import { ignoreNotFound } from './ignoreNotFound';
 import { useIsOnline } from './network';
 import { queryKeys } from './queryKeys';
@@ -67,8 +68,19 @@ export function createThumbnailListQuery(filters: ThumbnailFilters = {}): ListQu
 export function createThumbnailQuery(id: string): DetailQueryOptions {
   return queryOptions({
     queryKey: queryKeys.thumbnails.detail(id),
-    queryFn: ({ signal }) =>
-      requestApi((api) => api.GET('/thumbnails/{id}', { params: { path: { id } } }), { signal }),
+    queryFn: async ({ client, signal }) => {
+      try {
+        return await requestApi(
+          (api) => api.GET('/thumbnails/{id}', { params: { path: { id } } }),
+          { signal },
+        );
+      } catch (error) {
+        // Another device deleted it, so the lists are out of date.
+        if (getErrorCode(error) === 'not_found')
+          void client.invalidateQueries({ queryKey: queryKeys.thumbnails.lists });
+        throw error;
+      }
+    },
   });
 }
 

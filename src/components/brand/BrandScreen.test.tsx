@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/queryClient';
 import { errorResponse, failWithNetworkError, renderApp, setOnline } from '@/test';
 import { buildElement, buildProfile, stubBrandApi } from '@/test/brandFixtures';
 
@@ -34,6 +35,17 @@ it('keeps the library read-only after a downgrade', async () => {
   expect(await screen.findByRole('button', { name: /^Trail diaries/ })).toBeDisabled();
   expect(screen.queryByRole('switch')).toBeNull();
   expect(screen.queryByRole('button', { name: 'New profile' })).toBeNull();
+});
+
+it('says that it shows saved data when a refresh fails', async () => {
+  const api = stubBrandApi('pro', LIBRARY_ROUTES);
+  await renderApp('/brand');
+  await screen.findByText('Trail diaries');
+  api.setRoutes({ 'GET /profiles': failWithNetworkError });
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText("Couldn't refresh. Showing what's saved.")).toBeOnTheScreen();
 });
 
 it('restores the switch when saving a default fails', async () => {

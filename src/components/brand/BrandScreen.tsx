@@ -2,7 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FadeIn, Notice, QueryFallback, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
+import {
+  FadeIn,
+  Notice,
+  QueryFallback,
+  RefreshErrorNotice,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
 import { BrandLockedState } from './BrandLockedState';
@@ -14,14 +22,15 @@ import { useBrandLibrary, type BrandLibrary } from './useBrandLibrary';
 const GRID_GAP = spacing.sm + 2;
 
 export function BrandScreen(): ReactElement {
-  const { library, pendingQuery, refetch } = useBrandLibrary();
+  const { library, pendingQuery, refreshQuery } = useBrandLibrary();
   return (
     <Screen
       header="tab"
       title="Brand"
-      onRefresh={refetch}
+      onRefresh={refreshQuery.refetch}
       offlineMessage="You're offline. Connect to make changes."
     >
+      {library && <RefreshErrorNotice query={refreshQuery} />}
       {library ? (
         <BrandLists library={library} />
       ) : (

@@ -81,7 +81,7 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
           ref={hexInputRef}
           label="Hex color"
           hideLabel
-          placeholder="Hex code, like FF8800"
+          placeholder="Hex, like FF8800"
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

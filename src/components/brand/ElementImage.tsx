@@ -2,8 +2,8 @@ import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getImageSource } from '@/api/images';
 import type { Element } from '@/api/types';
+import { StoredImage } from '@/components/thumbnail';
 import { BackgroundPattern } from '@/components/ui';
 import { colors } from '@/theme';
 
@@ -11,11 +11,14 @@ type ElementImageProps = { element: Pick<Element, 'imageKey'> } | { source: Imag
 
 /** A stored element or a local image, on a checkerboard. It fills its parent. */
 export function ElementImage(props: ElementImageProps): ReactElement {
-  const source = 'element' in props ? getImageSource(props.element.imageKey) : props.source;
   return (
     <View aria-hidden style={styles.container}>
       <BackgroundPattern variant="checkerboard" />
-      <Image source={source} contentFit="contain" style={styles.image} />
+      {'element' in props ? (
+        <StoredImage imageKey={props.element.imageKey} contentFit="contain" style={styles.image} />
+      ) : (
+        <Image source={props.source} contentFit="contain" style={styles.image} />
+      )}
     </View>
   );
 }

@@ -17,7 +17,8 @@ interface BrandLibraryState {
   /** Undefined until every part has loaded. */
   library?: BrandLibrary;
   pendingQuery: ReturnType<typeof combinePendingQueries>;
-  refetch: () => Promise<unknown>;
+  /** The merged state of a refetch of every part. */
+  refreshQuery: { isRefetchError: boolean; isFetching: boolean; refetch: () => Promise<unknown> };
 }
 
 export function useBrandLibrary(): BrandLibraryState {
@@ -39,6 +40,10 @@ export function useBrandLibrary(): BrandLibraryState {
         canEdit: plan.hasProFeatures,
       },
     pendingQuery: combinePendingQueries(queries),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    refreshQuery: {
+      isRefetchError: queries.some((query) => query.isRefetchError),
+      isFetching: queries.some((query) => query.isFetching),
+      refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    },
   };
 }

@@ -21,7 +21,7 @@ export function GallerySummary({
   return (
     <>
       {totalCount ? (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="textSecondary">
           {countLabel}
         </Text>
       ) : null}

@@ -13,6 +13,7 @@ import {
   stubApi,
   type StubbedRequest,
 } from '@/test';
+import { pressButton } from '@/test/pressButton';
 
 const THUMBNAILS = [
   buildThumbnail({ id: 'alps', title: 'Alone in the Alps' }),
@@ -29,10 +30,6 @@ function listPage({ query }: StubbedRequest) {
   return query.cursor === 'page-2'
     ? { items: [THUMBNAILS[1]], nextCursor: null }
     : { items: [THUMBNAILS[0]], nextCursor: 'page-2', totalCount: 2 };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectFilter(filterName: string, optionName: string) {
@@ -75,6 +72,21 @@ describe('Gallery', () => {
     await pressButton('Alone in the Alps, YouTube, not graded');
 
     expect(app.getPathname()).toBe('/thumbnail/alps');
+  });
+
+  it('drops a thumbnail whose detail shows it to be deleted', async () => {
+    const api = stubApi({ 'GET /thumbnails': listThumbnails });
+    await renderApp('/gallery');
+    await screen.findByText('2 thumbnails');
+    api.setRoutes({
+      'GET /thumbnails': { items: [THUMBNAILS[1]], nextCursor: null, totalCount: 1 },
+      'GET /thumbnails/{id}': errorResponse(404, 'not_found'),
+    });
+
+    await pressButton(/^Alone in the Alps/);
+    await pressButton('Go back');
+
+    expect(await screen.findByText('1 thumbnail')).toBeOnTheScreen();
   });
 
   it('appends the next page at the end of the grid', async () => {

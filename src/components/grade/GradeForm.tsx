@@ -54,7 +54,7 @@ export function GradeForm({
 
   const isSubmitted =
     startsImmediately || slots.uploadProgress !== undefined || request.status !== 'idle';
-  const { discardDialog } = useDiscardGuard(hasTypedText && !isSubmitted);
+  const { discardDialog } = useDiscardGuard(hasTypedText && request.status !== 'running');
 
   if (selection && isSubmitted) {
     return (
@@ -69,6 +69,7 @@ export function GradeForm({
         <ThumbnailFrame aspectRatio={aspectRatio} tape rotation={-1.5}>
           <SelectionImage selection={selection} />
         </ThumbnailFrame>
+        {discardDialog}
       </SubmissionScreen>
     );
   }

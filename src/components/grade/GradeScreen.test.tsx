@@ -14,6 +14,7 @@ import {
   type StubbedRoutes,
 } from '@/test';
 import { buildUploadResponse, chooseFromPhotos } from '@/test/imageChooser';
+import { pressButton } from '@/test/pressButton';
 
 const UPLOAD_RESPONSE = buildUploadResponse(buildThumbnail({ source: 'uploaded' }));
 
@@ -23,10 +24,6 @@ function stubGradeApi(routes: StubbedRoutes = {}) {
     'POST /grades': buildGrade(),
     ...routes,
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('with an image from Photos', () => {
@@ -188,6 +185,19 @@ describe('with a stored thumbnail', () => {
     await renderApp(ROUTE);
     const field = await screen.findByLabelText('Brand note');
     await act(async () => fireEvent.changeText(field, 'Yellow text'));
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  it('asks before discarding the brand note of a failed grading', async () => {
+    stubGradeApi({ 'POST /grades': errorResponse(502, 'ai_unavailable') });
+    await renderApp(ROUTE);
+    const field = await screen.findByLabelText('Brand note');
+    await act(async () => fireEvent.changeText(field, 'Yellow text'));
+    await pressButton(/^Grade/);
+    await screen.findByRole('button', { name: 'Try again' });
 
     await pressButton('Back');
 
