@@ -6,6 +6,17 @@ import {
   subscribe,
 } from './support/billing';
 
+test('the preselected plan is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signUp(page);
+
+  await page.goto('/paywall?reason=profiles');
+
+  await expect(page.getByRole('radio', { name: /^Pro/, checked: true })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('upgrades from Starter to Pro and returns to Starter after cancelling', async ({ page }) => {
   const account = await signUp(page);
   await page.goto('/brand');

@@ -16,7 +16,7 @@ export default function AnalyticsScreen(): ReactElement {
       title="Analytics"
       headerRight={
         gradeCount > 0 && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="textSecondary">
             {formatCount(gradeCount, 'grade')}
           </Text>
         )

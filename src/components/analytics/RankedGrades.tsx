@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { RankedGrade } from '@/api/types';
 import { ThumbnailCard } from '@/components/thumbnail';
+import { useIsLargeText } from '@/components/ui';
 import { formatDate } from '@/lib/format';
 import { spacing } from '@/theme';
 
@@ -13,15 +14,24 @@ interface RankedGradesProps {
 }
 
 export function RankedGrades({ bestGrade, worstGrade }: RankedGradesProps): ReactElement {
+  const isStacked = useIsLargeText();
+  const cardStyle = !isStacked && styles.rowCard;
+
   return (
-    <View style={styles.row}>
-      <RankedGradeCard label="Best" grade={bestGrade} />
-      <RankedGradeCard label="Lowest" grade={worstGrade} />
+    <View style={[styles.list, !isStacked && styles.row]}>
+      <RankedGradeCard label="Best" grade={bestGrade} style={cardStyle} />
+      <RankedGradeCard label="Lowest" grade={worstGrade} style={cardStyle} />
     </View>
   );
 }
 
-function RankedGradeCard({ label, grade }: { label: string; grade: RankedGrade }): ReactElement {
+interface RankedGradeCardProps {
+  label: string;
+  grade: RankedGrade;
+  style: StyleProp<ViewStyle>;
+}
+
+function RankedGradeCard({ label, grade, style }: RankedGradeCardProps): ReactElement {
   return (
     <ThumbnailCard
       thumbnail={grade.thumbnail}
@@ -30,12 +40,13 @@ function RankedGradeCard({ label, grade }: { label: string; grade: RankedGrade }
       subtitle={formatDate(grade.createdAt)}
       areaAspectRatio={16 / 9}
       onPress={(thumbnail) => router.push(`/thumbnail/${thumbnail.id}`)}
-      style={styles.card}
+      style={style}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  card: { flex: 1 },
+  list: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  rowCard: { flex: 1 },
 });

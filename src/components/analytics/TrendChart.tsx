@@ -68,7 +68,13 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
         {/* The spacers keep the tooltip above the selected point and inside the chart. */}
         <View style={styles.tooltipRow}>
           <View style={{ flexGrow: selectedFraction }} />
-          <Text variant="captionStrong" color="textInverse" style={styles.tooltip}>
+          <Text
+            variant="captionStrong"
+            color="textInverse"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.tooltip}
+          >
             {selectedLabel}
           </Text>
           <View style={{ flexGrow: 1 - selectedFraction }} />

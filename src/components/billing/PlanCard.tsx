@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/api/types';
-import { Card, Divider, Icon, Text, Touchable } from '@/components/ui';
+import { Card, Divider, Icon, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
 import { selectedBorder, spacing } from '@/theme';
 
@@ -25,6 +25,7 @@ function describeFeatures(plan: Plan): string {
 }
 
 export function PlanCard({ plan, detail, selected, onSelect }: PlanCardProps): ReactElement {
+  const isStacked = useIsLargeText();
   const limits = QUOTA_NAMES.map((quota) => `${plan[quota]} ${quota}`);
   const label = [plan.name, detail, ...limits, describeFeatures(plan)].filter(Boolean).join(', ');
 
@@ -45,9 +46,9 @@ export function PlanCard({ plan, detail, selected, onSelect }: PlanCardProps): R
           {detail}
         </Text>
       </View>
-      <View style={styles.limits}>
+      <View style={!isStacked && styles.limits}>
         {QUOTA_NAMES.map((quota) => (
-          <View key={quota}>
+          <View key={quota} style={isStacked && styles.stackedLimit}>
             <Text variant="bodyStrong" style={styles.count}>
               {plan[quota]}
             </Text>
@@ -92,5 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  stackedLimit: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   count: { fontSize: 19 },
 });

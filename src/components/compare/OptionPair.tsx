@@ -68,7 +68,7 @@ function OptionCard({
       {outcome && (
         <View style={[styles.badge, isTied && styles.tieBadge]}>
           <Icon name={isWinner ? 'trophy' : 'reorder-two'} size={13} color="textInverse" />
-          <Text variant="captionStrong" color="textInverse">
+          <Text variant="captionStrong" color="textInverse" maxFontSizeMultiplier={1.4}>
             {outcome}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, Text, Touchable, useIsLargeText, type IconName } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 const ICON_SIZE = 24;
@@ -24,13 +24,15 @@ export function ActionTile({
   loading = false,
   disabled,
 }: ActionTileProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable
       aria-label={accessibleName}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.largeTextTile]}
     >
       <View style={styles.icon}>
         {loading ? (
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  largeTextTile: { minWidth: '45%' },
   icon: { height: ICON_SIZE + spacing.xs, justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/theme';
 
 import { BackgroundPattern } from './BackgroundPattern';
+import { ReducedFontScale } from './fontScale';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderVariant } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -51,10 +52,12 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <BackgroundPattern variant="dots" />
-      <OfflineBanner message={offlineMessage} />
-      {header !== 'none' && (
-        <ScreenHeader variant={header} title={title} trailing={headerRight} onBack={onBack} />
-      )}
+      <ReducedFontScale>
+        <OfflineBanner message={offlineMessage} />
+        {header !== 'none' && (
+          <ScreenHeader variant={header} title={title} trailing={headerRight} onBack={onBack} />
+        )}
+      </ReducedFontScale>
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + keyboardClearance + spacing.xxxl}
@@ -79,7 +82,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
             style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
           >
-            {footer}
+            <ReducedFontScale>{footer}</ReducedFontScale>
           </View>
         </KeyboardStickyView>
       ) : null}

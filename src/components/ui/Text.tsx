@@ -3,10 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
 
-// Headings are already large, so they scale less than body text, as the system's own do.
-const LARGE_FONT_SIZE = 19;
-const MAX_LARGE_FONT_SCALE = 1.4;
-const MAX_FONT_SCALE = 2;
+import { useMaxFontScale } from './fontScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,11 +19,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const textStyle = textStyles[variant];
+  const maxFontScale = useMaxFontScale(textStyle.fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        textStyle.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[textStyle, { color: colors[color], textAlign: align }, style]}
     />

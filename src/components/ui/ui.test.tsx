@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { ApiError } from '@/api/errors';
 import { renderWithProviders, setOnline } from '@/test';
 
-import { Button, ErrorCard, Screen, showToast, Switch, TextField, ToastHost } from '.';
+import { Button, ErrorCard, Screen, Sheet, showToast, Switch, Text, TextField, ToastHost } from '.';
 
 describe('Button', () => {
   it('ignores a press while loading', () => {
@@ -14,6 +14,15 @@ describe('Button', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('gives its detail to screen readers as a hint', () => {
+    renderWithProviders(<Button label="Re-grade" detail="Uses 1 grading" onPress={jest.fn()} />);
+
+    expect(screen.getByRole('button', { name: 'Re-grade' })).toHaveProp(
+      'accessibilityHint',
+      'Uses 1 grading',
+    );
   });
 
   it('handles a press while dimmed', () => {
@@ -55,7 +64,32 @@ describe('ErrorCard', () => {
   });
 });
 
+describe('Sheet', () => {
+  it('dismisses the keyboard when it opens', () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    renderWithProviders(
+      <Sheet visible title="Mood" onClose={jest.fn()}>
+        {null}
+      </Sheet>,
+    );
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+});
+
 describe('Screen', () => {
+  it('scales the text of its footer less than that of its content', () => {
+    renderWithProviders(
+      <Screen footer={<Text>Footer</Text>}>
+        <Text>Content</Text>
+      </Screen>,
+    );
+
+    expect(screen.getByText('Content')).toHaveProp('maxFontSizeMultiplier', 2);
+    expect(screen.getByText('Footer')).toHaveProp('maxFontSizeMultiplier', 1.4);
+  });
+
   it('shows the offline banner only while offline', () => {
     renderWithProviders(<Screen title="Settings" />);
 

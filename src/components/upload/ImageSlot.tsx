@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getThumbnailTitle } from '@/components/thumbnail';
-import { IconCircle, Text, Touchable } from '@/components/ui';
+import { IconCircle, Text, Touchable, useIsLargeText } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ImageSelection } from '@/lib/imageSelection';
 import { colors, imageArea, imageCard, placeholderArea, spacing } from '@/theme';
 
@@ -27,6 +28,8 @@ export function ImageSlot({
   isLoading,
   onPress,
 }: ImageSlotProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const title = selection?.thumbnail ? getThumbnailTitle(selection.thumbnail) : 'From Photos';
 
   return (
@@ -43,16 +46,18 @@ export function ImageSlot({
         {!selection && !isLoading && (
           <>
             <IconCircle name="add" />
-            <Text variant="bodySmall" color="textSecondary" align="center">
-              From Photos or your gallery
-            </Text>
+            {!(isLargeText && isShortWindow) && (
+              <Text variant="bodySmall" color="textSecondary" align="center">
+                From Photos or your gallery
+              </Text>
+            )}
           </>
         )}
       </View>
       <View style={styles.caption}>
         <Text variant="frameCaption">{label}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
-          {selection ? title : ''}
+          {selection && !isLargeText ? title : ''}
         </Text>
         <Text variant="label" color="accent">
           {selection ? 'Change' : 'Choose'}
