@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, FieldError, FieldLabel, Icon, TextField, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
@@ -9,7 +9,6 @@ import { colors, radii, sizes, spacing } from '@/theme';
 import { brandSwatches } from '@/theme/brand';
 
 import { ColorSlots } from './ColorSlots';
-import { OptionScroller } from './OptionScroller';
 
 /** The `colors` and `hexDraft` fields of the enclosing FormProvider. */
 export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
@@ -52,7 +51,13 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
         onRemove={removeColor}
         onAdd={() => setFocus('hexDraft')}
       />
-      <OptionScroller>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.swatches}
+      >
         {Object.entries(brandSwatches).map(([name, color]) => {
           const isChosen = chosenColors.includes(color);
           return (
@@ -74,7 +79,7 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
             </Touchable>
           );
         })}
-      </OptionScroller>
+      </ScrollView>
       {error?.message ? <FieldError message={error.message} /> : null}
       <View style={styles.hexRow}>
         <TextField
@@ -108,6 +113,8 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  scroller: { marginHorizontal: -spacing.screen },
+  swatches: { paddingHorizontal: spacing.screen - spacing.xs },
   swatchTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xs },
   swatch: {
     flex: 1,

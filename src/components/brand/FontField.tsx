@@ -8,7 +8,6 @@ import { toggleFont, type ProfileFormValues } from '@/lib/profileForm';
 import { colors, radii, selectedBorder, sizes, spacing } from '@/theme';
 
 import { BrandFontText } from './BrandFontText';
-import { OptionScroller } from './OptionScroller';
 
 interface FontFieldProps {
   fonts: Font[];
@@ -32,7 +31,7 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <FieldLabel label="Fonts" detail={`${chosenIds.length}/${maxCount}`} />
-      <OptionScroller>
+      <View style={styles.options}>
         {fonts.map(({ id, name }) => {
           const index = chosenIds.indexOf(id);
           const isChosen = index >= 0;
@@ -59,7 +58,7 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
             </Touchable>
           );
         })}
-      </OptionScroller>
+      </View>
       <Text variant="caption" color="textSecondary">
         {describeChoice(fonts, chosenIds)}
       </Text>
@@ -68,10 +67,11 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
+  field: { gap: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
-    height: sizes.control,
-    margin: spacing.xs,
+    flexGrow: 1,
+    height: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',

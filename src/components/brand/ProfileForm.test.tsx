@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { failWithNetworkError, renderApp, type ApiStub, type StubbedRoutes } from '@/test';
 import { buildProfile, stubBrandApi } from '@/test/brandFixtures';
+import { pressButton } from '@/test/pressButton';
 
 async function openForm(path = '/profile/new', routes?: StubbedRoutes) {
   const api = stubBrandApi('pro', { 'POST /profiles': buildProfile(), ...routes });
@@ -19,16 +20,12 @@ async function openNamedForm(routes?: StubbedRoutes) {
   return form;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function toggleOptions(...names: string[]) {
   names.forEach((name) => fireEvent.press(screen.getByRole('checkbox', { name })));
 }
 
 async function saveProfile(api: ApiStub) {
-  pressButton('Save profile');
+  await pressButton('Save profile');
   await waitFor(() => expect(api.getRequests('POST /profiles')).toHaveLength(1));
   return api.getRequests('POST /profiles')[0]?.body;
 }
@@ -36,7 +33,7 @@ async function saveProfile(api: ApiStub) {
 it('requires a name', async () => {
   await openForm();
 
-  pressButton('Save profile');
+  await pressButton('Save profile');
 
   expect(await screen.findByText('Give this profile a name.')).toBeOnTheScreen();
 });
@@ -45,7 +42,7 @@ it('stores a typed color in upper case with its hash', async () => {
   const { api } = await openNamedForm();
 
   fireEvent.changeText(screen.getByLabelText('Hex color'), 'ff8800');
-  pressButton('Add color');
+  await pressButton('Add color');
 
   expect(await saveProfile(api)).toMatchObject({ colors: ['#FF8800'] });
 });
@@ -62,7 +59,7 @@ it('explains an invalid color instead of saving', async () => {
   const { api } = await openNamedForm();
 
   fireEvent.changeText(screen.getByLabelText('Hex color'), 'orange');
-  pressButton('Save profile');
+  await pressButton('Save profile');
 
   expect(await screen.findByText(/Use six digits/)).toBeOnTheScreen();
   expect(api.getRequests('POST /profiles')).toEqual([]);
@@ -88,7 +85,7 @@ it('replaces the second font with a third', async () => {
 it('saves the mood chosen in the picker', async () => {
   const { api } = await openNamedForm();
 
-  if (Platform.OS === 'ios') pressButton('Mood, Energetic');
+  if (Platform.OS === 'ios') await pressButton('Mood, Energetic');
   fireEvent(screen.getByLabelText('Mood'), 'valueChange', 'calm');
 
   expect(await saveProfile(api)).toMatchObject({ mood: 'calm' });
@@ -105,7 +102,7 @@ it('closes without a question after saving', async () => {
 it('keeps the input when saving fails', async () => {
   await openNamedForm({ 'POST /profiles': failWithNetworkError });
 
-  pressButton('Save profile');
+  await pressButton('Save profile');
 
   expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Trail diaries');
@@ -125,7 +122,7 @@ it('closes an unchanged form without a question', async () => {
     'GET /profiles': { items: [buildProfile()] },
   });
 
-  pressButton('Back');
+  await pressButton('Back');
 
   await waitFor(() => expect(getPathname()).toBe('/brand'));
 });

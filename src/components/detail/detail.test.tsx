@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ThumbnailDetail } from '@/api/types';
 import {
@@ -13,6 +13,7 @@ import {
   setOnline,
   stubApi,
 } from '@/test';
+import { pressButton } from '@/test/pressButton';
 
 const DELETE_ROUTE = 'DELETE /thumbnails/{id}';
 const latestGrade = buildGrade();
@@ -27,15 +28,11 @@ async function renderDetail(overrides: Partial<ThumbnailDetail> = {}) {
   return { api, ...app };
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('Thumbnail detail', () => {
   it('opens a grade from the history', async () => {
     const app = await renderDetail({ latestGrade, grades: [latestGrade] });
 
-    pressButton(/85 \/ 100/);
+    await pressButton(/85 \/ 100/);
 
     expect(app.getPathname()).toBe('/grades/grade-1');
   });
@@ -45,7 +42,7 @@ describe('Thumbnail detail', () => {
     await renderDetail({ latestGrade, grades });
     expect(screen.getAllByText('85 / 100')).toHaveLength(5);
 
-    pressButton('Show all 7');
+    await pressButton('Show all 7');
 
     expect(screen.getAllByText('85 / 100')).toHaveLength(7);
   });
@@ -73,7 +70,7 @@ describe('Thumbnail detail', () => {
   it('saves the image to the photo library on Download', async () => {
     const { device } = await renderDetail();
 
-    pressButton('Download');
+    await pressButton('Download');
 
     await waitFor(() => expect(device.saveToPhotos).toHaveBeenCalledTimes(1));
   });
@@ -81,7 +78,7 @@ describe('Thumbnail detail', () => {
   it('opens the full-screen viewer from the image', async () => {
     await renderDetail();
 
-    pressButton('View full screen');
+    await pressButton('View full screen');
 
     expect(screen.getByText('1280 × 720')).toBeOnTheScreen();
   });
@@ -103,7 +100,7 @@ describe('Thumbnail detail', () => {
     await screen.findByText('My first vlog');
     setOnline(false);
 
-    pressButton(/My first vlog/);
+    await pressButton(/My first vlog/);
 
     expect(await screen.findByText('85 / 100')).toBeOnTheScreen();
   });
@@ -119,8 +116,8 @@ describe('Deleting a thumbnail', () => {
   it('deletes nothing when the confirmation is declined', async () => {
     const { api } = await renderDetail();
 
-    pressButton('Delete thumbnail');
-    pressButton('Keep it');
+    await pressButton('Delete thumbnail');
+    await pressButton('Keep it');
 
     expect(api.getRequests(DELETE_ROUTE)).toEqual([]);
     expect(screen.queryByText('Delete this thumbnail?')).toBeNull();
@@ -129,8 +126,8 @@ describe('Deleting a thumbnail', () => {
   it('leaves the screen after a confirmed deletion', async () => {
     const { api, getPathname } = await renderDetail();
 
-    pressButton('Delete thumbnail');
-    pressButton('Delete');
+    await pressButton('Delete thumbnail');
+    await pressButton('Delete');
 
     await screen.findByText('Thumbnail deleted');
     expect(api.getRequests(DELETE_ROUTE)).toHaveLength(1);
@@ -141,8 +138,8 @@ describe('Deleting a thumbnail', () => {
     const { api } = await renderDetail();
     api.setRoutes({ [DELETE_ROUTE]: failWithNetworkError });
 
-    pressButton('Delete thumbnail');
-    pressButton('Delete');
+    await pressButton('Delete thumbnail');
+    await pressButton('Delete');
 
     expect(await screen.findByText(/Couldn't delete it. Check your connection/)).toBeOnTheScreen();
   });
@@ -151,8 +148,8 @@ describe('Deleting a thumbnail', () => {
     const { api } = await renderDetail();
     api.setRoutes({ [DELETE_ROUTE]: errorResponse(404, 'not_found') });
 
-    pressButton('Delete thumbnail');
-    pressButton('Delete');
+    await pressButton('Delete thumbnail');
+    await pressButton('Delete');
 
     expect(await screen.findByText('Thumbnail deleted')).toBeOnTheScreen();
   });

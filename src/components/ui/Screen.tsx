@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/theme';
 
 import { BackgroundPattern } from './BackgroundPattern';
-import { ReducedFontScale } from './fontScale';
+import { MaxFontScaleContext, REDUCED_FONT_SCALE } from './fontScale';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type HeaderVariant } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -52,12 +52,12 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <BackgroundPattern variant="dots" />
-      <ReducedFontScale>
+      <MaxFontScaleContext value={REDUCED_FONT_SCALE}>
         <OfflineBanner message={offlineMessage} />
         {header !== 'none' && (
           <ScreenHeader variant={header} title={title} trailing={headerRight} onBack={onBack} />
         )}
-      </ReducedFontScale>
+      </MaxFontScaleContext>
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + keyboardClearance + spacing.xxxl}
@@ -82,7 +82,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
             style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
           >
-            <ReducedFontScale>{footer}</ReducedFontScale>
+            <MaxFontScaleContext value={REDUCED_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       ) : null}

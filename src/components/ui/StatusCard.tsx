@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Card } from './Card';
-import { type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 

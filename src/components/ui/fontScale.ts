@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+
+export const MAX_FONT_SCALE = 2;
+/** The limit for large headings, and for text that does not scroll and so crowds the content. */
+export const REDUCED_FONT_SCALE = 1.4;
+/** A heading may grow to this size, which keeps it above body text at MAX_FONT_SCALE. */
+const SCALED_HEADING_FONT_SIZE = 34;
+
+/** The largest multiplier that the system's text size applies to the Text inside it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Returns the largest multiplier for `fontSize`. Headings scale less, as the system's own do. */
+export function useMaxFontScale(fontSize: number): number {
+  const maxScaleForSize = Math.max(REDUCED_FONT_SCALE, SCALED_HEADING_FONT_SIZE / fontSize);
+  return Math.min(use(MaxFontScaleContext), maxScaleForSize);
+}
