@@ -10,7 +10,7 @@ export interface ImagePicker {
   pickImage: () => Promise<PickedImage | null>;
   isPicking: boolean;
   /** Render it anywhere in the screen. */
-  permissionSheet: ReactElement;
+  permissionDialog: ReactElement;
 }
 
 /** Picks a photo library image of at most `maxDimension` pixels a side. */
@@ -27,7 +27,7 @@ export function useImagePicker(maxDimension: number): ImagePicker {
   return {
     pickImage: () => pick.mutateAsync().catch(() => null),
     isPicking: pick.isPending,
-    permissionSheet: (
+    permissionDialog: (
       <PhotoPermissionDialog
         permission="read"
         visible={pick.error instanceof PermissionDeniedError}

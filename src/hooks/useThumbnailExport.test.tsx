@@ -9,13 +9,13 @@ import { useThumbnailExport } from './useThumbnailExport';
 const EXPECTED_FILE = { uri: 'file:///cache/my-first-vlog-1a2b3c4d.jpg', mimeType: 'image/jpeg' };
 
 function ExportButtons() {
-  const { saveThumbnail, shareThumbnail, permissionSheet } = useThumbnailExport();
+  const { saveThumbnail, shareThumbnail, permissionDialog } = useThumbnailExport();
   const thumbnail = buildThumbnail({ id: '1a2b3c4d' });
   return (
     <>
       <Button label="Save" onPress={() => saveThumbnail(thumbnail)} />
       <Button label="Share" onPress={() => shareThumbnail(thumbnail)} />
-      {permissionSheet}
+      {permissionDialog}
       <ToastHost />
     </>
   );

@@ -14,7 +14,7 @@ export interface ThumbnailExport {
   isSaving: boolean;
   isSharing: boolean;
   /** Render it anywhere in the screen. */
-  permissionSheet: ReactElement;
+  permissionDialog: ReactElement;
 }
 
 /** Saves a thumbnail to Photos or shares it, and shows the outcome. */
@@ -40,7 +40,7 @@ export function useThumbnailExport(): ThumbnailExport {
     shareThumbnail: share.mutate,
     isSaving: save.isPending,
     isSharing: share.isPending,
-    permissionSheet: (
+    permissionDialog: (
       <PhotoPermissionDialog
         permission="add"
         visible={save.error instanceof PermissionDeniedError}

@@ -16,7 +16,7 @@ export function FirstGradeSummary({ grade }: { grade: RankedGrade }): ReactEleme
     <View style={styles.container}>
       <ThumbnailFrame
         thumbnail={grade.thumbnail}
-        tape
+        decorated
         rotation={-1.5}
         maxHeight={MAX_IMAGE_HEIGHT}
         badge={<GradeBadge letter={grade.letter} score={grade.overall} size="large" />}

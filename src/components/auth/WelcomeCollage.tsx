@@ -53,7 +53,7 @@ interface SampleProps {
 function Sample({ index, styleId, rotation, style, badge }: SampleProps): ReactElement {
   return (
     <FadeIn index={index} style={style}>
-      <ThumbnailFrame rotation={rotation} tape={Boolean(badge)} badge={badge}>
+      <ThumbnailFrame rotation={rotation} decorated={Boolean(badge)} badge={badge}>
         <Image source={STYLE_TILES[styleId]} alt="" style={StyleSheet.absoluteFill} />
       </ThumbnailFrame>
     </FadeIn>

@@ -33,7 +33,7 @@ export function BrandLockedState({ reason }: { reason: BrandPaywallReason }): Re
       onUpgrade={() => router.push({ pathname: '/paywall', params: { reason } })}
     >
       <View style={styles.preview}>
-        <ThumbnailFrame tape rotation={-2} maxHeight={height * PREVIEW_HEIGHT_FRACTION}>
+        <ThumbnailFrame decorated rotation={-2} maxHeight={height * PREVIEW_HEIGHT_FRACTION}>
           <ProfilePreview profile={SAMPLE_PROFILE} />
         </ThumbnailFrame>
         {!isShortWindow && (

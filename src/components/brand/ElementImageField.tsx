@@ -28,7 +28,7 @@ export function ElementImageField({
   disabled,
   onChange,
 }: ElementImageFieldProps): ReactElement {
-  const { pickImage, isPicking, permissionSheet } = useImagePicker(MAX_DIMENSION);
+  const { pickImage, isPicking, permissionDialog } = useImagePicker(MAX_DIMENSION);
 
   async function chooseImage(): Promise<void> {
     if (disabled || isPicking) return;
@@ -57,7 +57,7 @@ export function ElementImageField({
         )}
       </ThumbnailFrame>
       {error ? <FieldError message={error} /> : null}
-      {permissionSheet}
+      {permissionDialog}
     </View>
   );
 }

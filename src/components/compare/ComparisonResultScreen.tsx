@@ -129,7 +129,7 @@ interface SaveButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
 function SaveButton({ thumbnail, ...buttonProps }: SaveButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const isNarrowWindow = useIsNarrowWindow();
-  const { saveThumbnail, isSaving, permissionSheet } = useThumbnailExport();
+  const { saveThumbnail, isSaving, permissionDialog } = useThumbnailExport();
   return (
     <>
       <Button
@@ -139,7 +139,7 @@ function SaveButton({ thumbnail, ...buttonProps }: SaveButtonProps): ReactElemen
         disabled={!isOnline}
         onPress={() => saveThumbnail(thumbnail)}
       />
-      {permissionSheet}
+      {permissionDialog}
     </>
   );
 }

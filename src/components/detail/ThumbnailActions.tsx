@@ -13,7 +13,7 @@ import { ActionTile } from './ActionTile';
 
 export function ThumbnailActions({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
   const isOffline = !useIsOnline();
-  const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionSheet } =
+  const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionDialog } =
     useThumbnailExport();
 
   return (
@@ -67,7 +67,7 @@ export function ThumbnailActions({ thumbnail }: { thumbnail: Thumbnail }): React
           These actions and Delete need a connection.
         </Text>
       )}
-      {permissionSheet}
+      {permissionDialog}
     </View>
   );
 }

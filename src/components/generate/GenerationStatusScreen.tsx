@@ -62,7 +62,7 @@ export function GenerationStatusScreen({
       }
     >
       <ThumbnailFrame
-        tape
+        decorated
         aspectRatio={platform && platform.width / platform.height}
         maxHeight={height * FRAME_HEIGHT_FRACTION}
         placeholder={failure ? 'empty' : 'loading'}

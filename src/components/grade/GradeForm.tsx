@@ -66,7 +66,7 @@ export function GradeForm({
         slots={slots}
         request={request}
       >
-        <ThumbnailFrame aspectRatio={aspectRatio} tape rotation={-1.5}>
+        <ThumbnailFrame aspectRatio={aspectRatio} decorated rotation={-1.5}>
           <SelectionImage selection={selection} />
         </ThumbnailFrame>
         {discardDialog}

@@ -39,7 +39,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
   const { remainingCount } = useQuota('generations');
   const brandOptions = useBrandOptions();
   const generation = useGeneration(showThumbnail);
-  const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionSheet } =
+  const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionDialog } =
     useThumbnailExport();
   const request = extractGenerateRequest(thumbnail);
 
@@ -104,7 +104,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
       }
     >
       <ThumbnailFrame
-        tape
+        decorated
         maxHeight={height * FRAME_HEIGHT_FRACTION}
         thumbnail={thumbnail}
         caption={getThumbnailTitle(thumbnail)}
@@ -144,7 +144,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
         <OtherPlatformRow request={request} />
         <RemoveWatermarkRow thumbnail={thumbnail} onRemoved={showThumbnail} />
       </View>
-      {permissionSheet}
+      {permissionDialog}
     </Screen>
   );
 }

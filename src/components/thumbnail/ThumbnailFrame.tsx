@@ -28,7 +28,8 @@ interface ThumbnailFrameProps {
   children?: ReactNode;
   caption?: string;
   captionDetail?: string;
-  tape?: boolean;
+  /** Adds a FrameDecoration. */
+  decorated?: boolean;
   /** In degrees. */
   rotation?: number;
   /** The image's maximum height. The frame narrows to keep the aspect ratio. */
@@ -49,7 +50,7 @@ export function ThumbnailFrame({
   children,
   caption,
   captionDetail,
-  tape = false,
+  decorated = false,
   rotation = 0,
   maxHeight,
   badge,
@@ -76,7 +77,7 @@ export function ThumbnailFrame({
         {children}
       </View>
       {caption || captionDetail ? <FrameCaption text={caption} detail={captionDetail} /> : null}
-      {tape && <FrameDecoration />}
+      {decorated && <FrameDecoration />}
     </View>
   );
 
@@ -85,7 +86,7 @@ export function ThumbnailFrame({
       style={[
         styles.container,
         { maxWidth: maxImageWidth + 2 * FRAME_PADDING },
-        tape && styles.decorationInset,
+        decorated && styles.decorationInset,
         style,
       ]}
     >

@@ -18,7 +18,7 @@ export interface ImageChooser {
 
 /** Fills `slots` from the photo library or the gallery. */
 export function useImageChooser({ selections, selectImage }: ImageSlots): ImageChooser {
-  const { pickImage, isPicking, permissionSheet } = useImagePicker(MAX_UPLOAD_DIMENSION);
+  const { pickImage, isPicking, permissionDialog } = useImagePicker(MAX_UPLOAD_DIMENSION);
   const [slotIndex, setSlotIndex] = useState(0);
   const [status, setStatus] = useState<'closed' | 'open' | 'closingForPicker'>('closed');
 
@@ -48,7 +48,7 @@ export function useImageChooser({ selections, selectImage }: ImageSlots): ImageC
         onClose={() => setStatus('closed')}
         onDismiss={() => void handleDismiss()}
       />
-      {permissionSheet}
+      {permissionDialog}
     </>
   );
 
