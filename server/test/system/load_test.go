@@ -2,7 +2,6 @@ package system_test
 
 import (
 	"context"
-	"image"
 	"net/http"
 	"slices"
 	"sync"
@@ -97,23 +96,28 @@ func startGalleryReads(b *testing.B, reader *apitest.Client) (stop func() []time
 	}
 }
 
-// BenchmarkLargestUploads sends one process 50 simultaneous files of 10 MiB and 50 megapixels. Run it with -benchtime=1x.
+// BenchmarkLargestUploads sends one process 50 simultaneous files of 10 MiB and 50 megapixels. Every tenth is a
+// progressive JPEG without subsampling, the costliest file that is accepted. Run it with -benchtime=1x.
 func BenchmarkLargestUploads(b *testing.B) {
-	pixels := image.NewYCbCr(image.Rect(0, 0, 10000, 5000), image.YCbCrSubsampleRatio420)
-	file := make([]byte, render.MaxUploadBytes)
-	copy(file, imagetest.EncodeJPEG(b, pixels))
+	fileByProgression := map[bool][]byte{false: createLargestJPEG(false), true: createLargestJPEG(true)}
 
 	for b.Loop() {
 		site := newDeployment(b)
 		server := site.startProcess(config.RoleAll)
 		client := site.createUser(plan.Starter, server)
 
-		counts := apitest.CountStatuses(50, func(int) apitest.Response {
-			return client.PostFile("/images", file, map[string]string{"platform": "youtube"})
+		counts := apitest.CountStatuses(50, func(index int) apitest.Response {
+			return client.PostFile("/images", fileByProgression[index%10 == 0], map[string]string{"platform": "youtube"})
 		})
 
 		assert.Equal(b, map[int]int{http.StatusCreated: 50}, counts)
 		server.stopGracefully()
 		b.ReportMetric(server.getPeakMebibytes(), "peak-MiB")
 	}
+}
+
+func createLargestJPEG(isProgressive bool) []byte {
+	file := make([]byte, render.MaxUploadBytes)
+	copy(file, imagetest.FlatJPEG{Width: 10_000, Height: 5_000, ComponentCount: 3, IsProgressive: isProgressive}.Encode())
+	return file
 }
