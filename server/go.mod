@@ -1,6 +1,6 @@
 module thumbstamp/server
 
-go 1.26.8
+go 1.26.0
 
 require (
 	github.com/caarlos0/env/v11 v11.4.2
