@@ -28,6 +28,9 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 
 require('react-native-reanimated').setUpTests();
 
+// The app loads this font before its first screen. Otherwise the first icon updates after its test.
+beforeAll(() => require('@expo/vector-icons/Ionicons').default.loadFont());
+
 // FlashList's setup supplies layout measurements. It also replaces FlashList with an export that
 // version 2.0 does not have, so that part is undone.
 require('@shopify/flash-list/jestSetup');

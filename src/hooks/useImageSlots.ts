@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
+import { cacheNewThumbnail } from '@/api/generations';
 import { queryKeys } from '@/api/queryKeys';
-import type { PlatformId, Thumbnail, ThumbnailDetail } from '@/api/types';
+import type { PlatformId, Thumbnail } from '@/api/types';
 import type { PickedImage } from '@/device';
 import type { ImageSelection } from '@/lib/imageSelection';
 
@@ -49,11 +50,7 @@ export function useImageSlots(initialThumbnails: (Thumbnail | undefined)[]): Ima
     setSelections((current) =>
       current.map((item) => (item?.image === image ? { image, thumbnail } : item)),
     );
-    queryClient.setQueryData<ThumbnailDetail>(queryKeys.thumbnails.detail(thumbnail.id), {
-      ...thumbnail,
-      grades: [],
-      comparisons: [],
-    });
+    cacheNewThumbnail(thumbnail);
     void queryClient.invalidateQueries({ queryKey: queryKeys.thumbnails.lists });
     return thumbnail;
   }

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, FieldError, FieldLabel, Icon, TextField, Touchable } from '@/components/ui';
+import { FieldLabel, Icon, Touchable } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { addColor, type ProfileFormValues } from '@/lib/profileForm';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { brandSwatches } from '@/theme/brand';
 
 import { ColorSlots } from './ColorSlots';
+import { HexColorInput } from './HexColorInput';
 
 /** The `colors` and `hexDraft` fields of the enclosing FormProvider. */
 export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
@@ -16,10 +17,6 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
   const {
     field: { value: chosenColors, onChange: setColors },
   } = useController({ control, name: 'colors' });
-  const {
-    field: { ref: hexInputRef, value: hexDraft, onChange: setHexDraft },
-    fieldState: { error },
-  } = useController({ control, name: 'hexDraft' });
 
   function changeColors(nextColors: string[]): void {
     playHaptic('selection');
@@ -32,10 +29,6 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
     if (addition.error === undefined) changeColors(addition.colors);
     else setError('hexDraft', { message: addition.error });
     return addition.error === undefined;
-  }
-
-  function addHexDraft(): void {
-    if (tryAddColor(hexDraft)) setHexDraft('');
   }
 
   function removeColor(color: string): void {
@@ -80,33 +73,7 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
           );
         })}
       </ScrollView>
-      {error?.message ? <FieldError message={error.message} /> : null}
-      <View style={styles.hexRow}>
-        <TextField
-          ref={hexInputRef}
-          label="Hex color"
-          hideLabel
-          placeholder="Hex, like FF8800"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-          value={hexDraft}
-          onChangeText={(text) => {
-            clearErrors('hexDraft');
-            setHexDraft(text);
-          }}
-          onSubmitEditing={() => hexDraft !== '' && addHexDraft()}
-          containerStyle={styles.hexInput}
-        />
-        <Button
-          variant="secondary"
-          label="Add"
-          aria-label="Add color"
-          onPress={addHexDraft}
-          style={styles.addButton}
-        />
-      </View>
+      <HexColorInput onAdd={tryAddColor} />
     </View>
   );
 }
@@ -132,7 +99,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  hexRow: { flexDirection: 'row', gap: spacing.sm },
-  hexInput: { flex: 1 },
-  addButton: { paddingHorizontal: spacing.xl },
 });
