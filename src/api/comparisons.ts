@@ -16,6 +16,9 @@ export async function createComparison(
     options,
   );
   queryClient.setQueryData(queryKeys.comparisons.detail(comparison.id), comparison);
+  for (const grade of [comparison.gradeA, comparison.gradeB]) {
+    queryClient.setQueryData(queryKeys.grades.detail(grade.id), grade);
+  }
   void queryClient.invalidateQueries({ queryKey: queryKeys.analytics });
   return comparison;
 }

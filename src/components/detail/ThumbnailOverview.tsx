@@ -11,8 +11,10 @@ import { colors, radii, spacing } from '@/theme';
 
 import { ImageViewer } from './ImageViewer';
 
-/** With less window width than this a character, the header truncates the title. */
-const WINDOW_WIDTH_PER_CHARACTER = 20;
+/** The header truncates a title that has less window width than this for each column. */
+const WINDOW_WIDTH_PER_COLUMN = 20;
+/** CJK characters and emoji, which take two columns. */
+const WIDE_CHARACTER = /[\u2e80-\uffff]/g;
 
 /** The image, which opens full screen, with its platform, style and date. */
 export function ThumbnailOverview({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
@@ -20,7 +22,8 @@ export function ThumbnailOverview({ thumbnail }: { thumbnail: Thumbnail }): Reac
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { title = '', platform, styleId } = thumbnail;
   const { width, fontScale } = useWindowDimensions();
-  const isTitleTruncated = title.length * WINDOW_WIDTH_PER_CHARACTER * fontScale > width;
+  const columnCount = title.length + (title.match(WIDE_CHARACTER)?.length ?? 0);
+  const isTitleTruncated = columnCount * WINDOW_WIDTH_PER_COLUMN * fontScale > width;
 
   return (
     <>
