@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MonthlyActivity } from '@/api/types';
-import { Text } from '@/components/ui';
+import { REDUCED_FONT_SCALE, Text } from '@/components/ui';
 import { formatCount } from '@/lib/format';
 import { colors, radii, spacing } from '@/theme';
 
@@ -49,7 +49,7 @@ export function MonthlyActivityCard({ months }: { months: MonthlyActivity[] }): 
               variant="caption"
               color="textSecondary"
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
             >
               {formatMonth(activity.month, 'MMM')}
             </Text>

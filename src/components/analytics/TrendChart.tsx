@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { TrendPoint } from '@/api/types';
-import { Text } from '@/components/ui';
+import { REDUCED_FONT_SCALE, Text } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import {
   calculateTrendLayout,
@@ -72,7 +72,7 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
             variant="captionStrong"
             color="textInverse"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
             style={styles.tooltip}
           >
             {selectedLabel}
@@ -92,7 +92,12 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
         </View>
         <View style={styles.dateAxis}>
           {formatTrendPeriod(trend).map((label, index) => (
-            <Text key={index} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            <Text
+              key={index}
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+            >
               {label}
             </Text>
           ))}

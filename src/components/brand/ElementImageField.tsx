@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThumbnailFrame } from '@/components/thumbnail';
-import { Chip, FieldError, Icon, Text } from '@/components/ui';
+import { Chip, FieldError, Icon, REDUCED_FONT_SCALE, Text } from '@/components/ui';
 import type { PickedImage } from '@/device';
 import { useImagePicker } from '@/hooks/useImagePicker';
 import { placeholderArea, spacing } from '@/theme';
@@ -47,10 +47,15 @@ export function ElementImageField({
         ) : (
           <View style={styles.prompt}>
             <Icon name="add-circle" size={40} color="accent" />
-            <Text variant="subheading" align="center">
+            <Text variant="subheading" align="center" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
               Choose an image
             </Text>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+            >
               {`${fileRule}.\nTransparency is kept.`}
             </Text>
           </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Comparison, Grade } from '@/api/types';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, REDUCED_FONT_SCALE, Text, Touchable } from '@/components/ui';
 import { SelectionImage } from '@/components/upload/SelectionImage';
 import { getSelectionAspectRatio, type ImageSelection } from '@/lib/imageSelection';
 import { colors, imageArea, imageCard, radii, spacing } from '@/theme';
@@ -58,7 +58,9 @@ function OptionCard({
         <SelectionImage selection={selection} />
       </View>
       <View style={styles.caption}>
-        <Text variant="label">Option {slot}</Text>
+        <Text variant="label" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
+          Option {slot}
+        </Text>
         {grade && (
           <Text variant="scoreSmall" color={isWinner ? 'success' : 'text'}>
             {grade.overall}
@@ -68,7 +70,11 @@ function OptionCard({
       {outcome && (
         <View style={[styles.badge, isTied && styles.tieBadge]}>
           <Icon name={isWinner ? 'trophy' : 'reorder-two'} size={13} color="textInverse" />
-          <Text variant="captionStrong" color="textInverse" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="captionStrong"
+            color="textInverse"
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          >
             {outcome}
           </Text>
         </View>

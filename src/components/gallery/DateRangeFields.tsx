@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { useDevice } from '@/device';
 import { setRangeDate, type CustomDateRange } from '@/lib/dateRange';
 import { formatDate } from '@/lib/format';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, selectedBorder, sizes, spacing } from '@/theme';
 
 const FIELDS = [
   { key: 'startDate', label: 'From' },
@@ -22,18 +22,23 @@ interface DateRangeFieldsProps {
 /** The two ends of a range, each of which opens the device's date picker. */
 export function DateRangeFields({ value, onChange }: DateRangeFieldsProps): ReactElement {
   const { DatePicker } = useDevice();
+  const isStacked = useIsLargeText();
   const [activeField, setActiveField] = useState<Field>();
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.container : styles.row}>
         {FIELDS.map((field) => (
           <Touchable
             key={field.key}
             aria-label={`${field.label}: ${formatDate(value[field.key])}`}
             aria-expanded={field === activeField}
             onPress={() => setActiveField(field === activeField ? undefined : field)}
-            style={[styles.field, field === activeField && styles.activeField]}
+            style={[
+              styles.field,
+              !isStacked && styles.rowField,
+              field === activeField && selectedBorder,
+            ]}
           >
             <View style={styles.fieldText}>
               <Text variant="caption" color="textSecondary">
@@ -66,7 +71,6 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   field: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.control,
@@ -76,6 +80,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.controlBorder,
   },
-  activeField: { borderColor: colors.accent },
+  rowField: { flex: 1 },
   fieldText: { flex: 1 },
 });

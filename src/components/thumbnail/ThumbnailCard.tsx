@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { GradeSummary, Thumbnail } from '@/api/types';
 import { GradeBadge } from '@/components/score';
-import { Text, Touchable, useIsLargeText } from '@/components/ui';
+import { REDUCED_FONT_SCALE, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { describeLetter } from '@/lib/scores';
 import { imageArea, imageCard, spacing } from '@/theme';
@@ -74,7 +74,12 @@ export const ThumbnailCard = memo(function ThumbnailCard({
           <Text variant="captionStrong" numberOfLines={lineCount}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          >
             {detail}
           </Text>
         </View>

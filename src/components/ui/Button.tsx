@@ -45,6 +45,8 @@ export function Button({
   const isLink = variant === 'link';
   const looksDisabled = (disabled || dimmed) && !loading;
   const contentColor = looksDisabled ? 'textSecondary' : CONTENT_COLORS[variant];
+  const detailColor = variant === 'secondary' ? 'textSecondary' : contentColor;
+  const align = icon && detail ? 'left' : 'center';
 
   return (
     <Touchable
@@ -65,11 +67,11 @@ export function Button({
       {loading && <ActivityIndicator size="small" color={colors[contentColor]} aria-hidden />}
       {!loading && icon && <Icon name={icon} size={isLink ? 18 : 20} color={contentColor} />}
       <View style={styles.text}>
-        <Text variant={isLink ? 'label' : 'bodyStrong'} color={contentColor} align="center">
+        <Text variant={isLink ? 'label' : 'bodyStrong'} color={contentColor} align={align}>
           {label}
         </Text>
         {detail ? (
-          <Text variant="caption" color={contentColor} align="center">
+          <Text variant="caption" color={detailColor} align={align} style={styles.detail}>
             {detail}
           </Text>
         ) : null}
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
   disabled: { backgroundColor: colors.track, borderColor: colors.border },
   withDetail: { paddingVertical: spacing.xs },
   text: { flexShrink: 1 },
+  detail: { marginTop: -3 },
 });
 
 const variantStyles = StyleSheet.create<Record<ButtonVariant, ViewStyle>>({

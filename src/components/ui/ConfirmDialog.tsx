@@ -48,16 +48,16 @@ export function ConfirmDialog({
           </Text>
           <Text color="textSecondary">{message}</Text>
           {error ? <FieldError message={error} /> : null}
-          <View style={styles.actions}>
-            <Button
-              variant={destructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              loading={loading}
-              onPress={onConfirm}
-            />
-            <Button variant="secondary" label={cancelLabel} disabled={loading} onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant={destructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button variant="secondary" label={cancelLabel} disabled={loading} onPress={onCancel} />
+        </View>
       </View>
     </Overlay>
   );
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, padding: spacing.xxl, paddingTop: spacing.md },
 });

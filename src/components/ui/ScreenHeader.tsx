@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/lib/navigateBack';
 import { sizes, spacing } from '@/theme';
 
+import { useMaxTitleFontScale } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { UnderlinedTitle } from './UnderlinedTitle';
@@ -23,6 +24,8 @@ export function ScreenHeader({
   trailing,
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
+  const maxFontScale = useMaxTitleFontScale();
+
   return (
     <View style={styles.header}>
       {variant !== 'tab' && (
@@ -36,7 +39,12 @@ export function ScreenHeader({
       <View style={styles.title}>
         {title && variant === 'tab' ? <UnderlinedTitle>{title}</UnderlinedTitle> : null}
         {title && variant !== 'tab' ? (
-          <Text variant="heading" role="heading" numberOfLines={1}>
+          <Text
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={maxFontScale}
+            numberOfLines={1}
+          >
             {title}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, spacing } from '@/theme';
 
+import { useMaxTitleFontScale } from './fontScale';
 import { Text } from './Text';
 
 interface UnderlinedTitleProps {
@@ -16,10 +17,12 @@ export function UnderlinedTitle({
   variant = 'title',
   style,
 }: UnderlinedTitleProps): ReactElement {
+  const maxFontScale = useMaxTitleFontScale();
+
   return (
     <View style={[styles.container, style]}>
       <View style={styles.underline} />
-      <Text variant={variant} role="heading">
+      <Text variant={variant} role="heading" maxFontSizeMultiplier={maxFontScale}>
         {children}
       </Text>
     </View>

@@ -13,6 +13,7 @@ export { ErrorCard } from './ErrorCard';
 export { FadeIn } from './FadeIn';
 export { FieldError } from './FieldError';
 export { FieldLabel } from './FieldLabel';
+export { REDUCED_FONT_SCALE } from './fontScale';
 export { FrameDecoration } from './FrameDecoration';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
