@@ -179,11 +179,13 @@ func TestThirtyFirstRequestInAMinuteIsRateLimited(t *testing.T) {
 	server := apitest.Start(t)
 	server.AI.SetMode(fake.AIModeError)
 	client := server.CreateUser(plan.Pro)
+	startTime := time.Now()
 
 	counts := apitest.CountStatuses(40, func(int) apitest.Response { return client.PostGeneration() })
 
-	// The limit refills by one every two seconds.
-	assert.InDelta(t, 31, counts[http.StatusBadGateway], 1)
+	refillCount := int(time.Since(startTime) / (2 * time.Second))
+	assert.GreaterOrEqual(t, counts[http.StatusBadGateway], 30)
+	assert.LessOrEqual(t, counts[http.StatusBadGateway], 30+refillCount)
 	assert.Equal(t, 40, counts[http.StatusBadGateway]+counts[http.StatusTooManyRequests])
 }
 

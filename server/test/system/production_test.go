@@ -126,6 +126,7 @@ func TestKilledWorkersJobTimesOutUncharged(t *testing.T) {
 	site.environment["GENERATION_TIMEOUT"] = "3s"
 	worker := site.startProcess(config.RoleWorker)
 	client := site.createUser(plan.Starter, site.startProcess(config.RoleAPI))
+	site.model.QueueFaults(fake.NewAITimeoutFault())
 	responses := startSlowGeneration(t, site, client)
 
 	worker.kill()
