@@ -5,11 +5,11 @@ import { useConfig } from '@/api/config';
 import { GenerateScreen } from '@/components/generate/GenerateScreen';
 import { GenerateSkeleton } from '@/components/generate/GenerateSkeleton';
 import { QueryFallback, Screen } from '@/components/ui';
-import type { GenerateParams } from '@/lib/generateForm';
+import { parseGenerateParams } from '@/lib/generateForm';
 import { useIsDraftRestored } from '@/stores/generateDraft';
 
 export default function GenerateRoute(): ReactElement {
-  const params = useLocalSearchParams<GenerateParams>();
+  const params = parseGenerateParams(useLocalSearchParams());
   const configQuery = useConfig();
   const isDraftRestored = useIsDraftRestored();
 
@@ -20,5 +20,6 @@ export default function GenerateRoute(): ReactElement {
       </Screen>
     );
   }
-  return <GenerateScreen config={configQuery.data} params={params} />;
+  // A link that arrives while the form is open changes only `params`.
+  return <GenerateScreen key={JSON.stringify(params)} config={configQuery.data} params={params} />;
 }

@@ -11,8 +11,10 @@ import { PhotoAccessSwitch } from '../panel/PhotoAccessSwitch';
 const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 const MAX_HOME_BUTTON_HEIGHT = 667;
+/** A phone's multiline field grows with its text; a browser's has a fixed number of rows. */
+const GROWING_FIELD_CSS = 'textarea { field-sizing: content }';
 
-/** Gives the browser a phone's safe area, status bar and home indicator. */
+/** Gives the browser a phone's safe area, status bar, home indicator and text fields. */
 export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const { height } = useWindowDimensions();
@@ -20,6 +22,7 @@ export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
 
   return (
     <SafeAreaInsetsContext value={insets}>
+      <style>{GROWING_FIELD_CSS}</style>
       {children}
       <View style={[styles.statusBar, { height: insets.top }]}>
         <View aria-hidden style={styles.clock}>

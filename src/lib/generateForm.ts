@@ -106,6 +106,13 @@ export function createGenerateHref({ elementIds, ...request }: GenerateRequest):
   return { pathname: '/generate', params: { ...request, elementIds: elementIds?.join(',') } };
 }
 
+/** Keeps the last value of each parameter, since a link can repeat one. */
+export function parseGenerateParams(query: Record<string, string | string[]>): GenerateParams {
+  return Object.fromEntries(
+    Object.entries(query).map(([name, value]) => [name, [value].flat().pop()]),
+  );
+}
+
 /** Applies a link's `params` over the saved `draft`. A link with a title replaces all of it. */
 export function getInitialValues(
   draft: GenerateFormValues,

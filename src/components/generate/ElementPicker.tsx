@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Element } from '@/api/types';
 import { ElementImage } from '@/components/brand/ElementImage';
+import { ImageOption } from '@/components/options/ImageOption';
 import { Card, ListRow, showToast, Switch } from '@/components/ui';
 import { selectElements } from '@/lib/generateForm';
 import { spacing } from '@/theme';
-import { ImageOption } from '@/components/options/ImageOption';
 
 const LABEL = 'Use my elements';
 const OPTION_WIDTH = 84;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 
-import type { Config, Limits } from '@/api/types';
+import type { Config } from '@/api/types';
 import { PlatformPicker } from '@/components/platform/PlatformPicker';
-import { TextField } from '@/components/ui';
-import type { BrandOptions, GenerateFormValues } from '@/lib/generateForm';
+import { Notice, TextField } from '@/components/ui';
+import type { BrandOptionsState } from '@/hooks/useBrandOptions';
+import type { GenerateFormValues } from '@/lib/generateForm';
 import { countCharacters, getLengthError } from '@/lib/text';
 
 import { ElementPicker } from './ElementPicker';
@@ -16,21 +17,44 @@ const LONG_TITLE_HINT =
 interface GenerateFieldsProps {
   control: Control<GenerateFormValues>;
   config: Config;
-  brandOptions: BrandOptions;
+  brandOptions: BrandOptionsState;
 }
 
 /** Each field subscribes to its own value, so a keystroke renders only that field. */
 export function GenerateFields(props: GenerateFieldsProps): ReactElement {
   const { control, config, brandOptions } = props;
+  const { limits } = config;
   return (
     <>
-      <TitleField control={control} limits={config.limits} />
-      <PromptField control={control} limits={config.limits} />
+      <WrappingField
+        control={control}
+        name="title"
+        label="Video title"
+        placeholder="Type or paste your title"
+        maxLength={limits.titleLength}
+        getHint={(length) => (length > limits.unshortenedTitleLength ? LONG_TITLE_HINT : undefined)}
+      />
+      <WrappingField
+        control={control}
+        name="prompt"
+        label="What should the picture show?"
+        placeholder="A sunny street, morning coffee…"
+        maxLength={limits.promptLength}
+        emptyCounter="Optional"
+      />
       <Controller
         control={control}
         name="platform"
         render={({ field }) => <PlatformPicker value={field.value} onChange={field.onChange} />}
       />
+      {brandOptions.hasFailed && (
+        <Notice
+          tone="warning"
+          message="Couldn't load your brand styles and elements, so they won't be used."
+          actionLabel="Try again"
+          onAction={brandOptions.refetch}
+        />
+      )}
       {/* Above the long style grid, so that no logo is applied out of sight. */}
       {brandOptions.elements.length > 0 && (
         <Controller
@@ -39,7 +63,7 @@ export function GenerateFields(props: GenerateFieldsProps): ReactElement {
           render={({ field }) => (
             <ElementPicker
               elements={brandOptions.elements}
-              maxCount={config.limits.elementsPerGeneration}
+              maxCount={limits.elementsPerGeneration}
               value={field.value}
               onChange={field.onChange}
             />
@@ -51,44 +75,39 @@ export function GenerateFields(props: GenerateFieldsProps): ReactElement {
   );
 }
 
-interface TextFieldProps {
+interface WrappingFieldProps {
   control: Control<GenerateFormValues>;
-  limits: Limits;
+  name: 'title' | 'prompt';
+  label: string;
+  placeholder: string;
+  maxLength: number;
+  /** Replaces the counter while the field is empty. */
+  emptyCounter?: string;
+  getHint?: (length: number) => string | undefined;
 }
 
-function TitleField({ control, limits }: TextFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'title' });
+/** Wraps long text so that all of it is visible, while Return still closes the keyboard. */
+function WrappingField({
+  control,
+  name,
+  maxLength,
+  emptyCounter,
+  getHint,
+  ...props
+}: WrappingFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   const length = countCharacters(value);
   return (
     <TextField
-      ref={ref}
-      returnKeyType="done"
-      label="Video title"
-      placeholder="48 hours in Bali"
-      counter={`${length}/${limits.titleLength}`}
-      hint={length > limits.unshortenedTitleLength ? LONG_TITLE_HINT : undefined}
-      error={fieldState.error?.message ?? getLengthError(value, limits.titleLength)}
-      value={value}
-      onChangeText={onChange}
-    />
-  );
-}
-
-function PromptField({ control, limits }: TextFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'prompt' });
-  const { ref, value, onChange } = field;
-  const length = countCharacters(value);
-  return (
-    <TextField
+      {...props}
       ref={ref}
       multiline
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
-      label="What should the picture show?"
-      placeholder="A sunny street, morning coffee…"
-      counter={length === 0 ? 'Optional' : `${length}/${limits.promptLength}`}
-      error={fieldState.error?.message ?? getLengthError(value, limits.promptLength)}
+      counter={length === 0 && emptyCounter ? emptyCounter : `${length}/${maxLength}`}
+      hint={getHint?.(length)}
+      error={fieldState.error?.message ?? getLengthError(value, maxLength)}
       value={value}
       onChangeText={onChange}
     />

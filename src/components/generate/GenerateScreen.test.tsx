@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { EMPTY_GENERATE_FORM } from '@/lib/generateForm';
 import { getDraft, saveDraft } from '@/stores/generateDraft';
@@ -13,6 +14,9 @@ import {
   type StubbedRoutes,
 } from '@/test';
 import { GENERATE_ROUTE, PRO_ROUTES } from '@/test/generationFixtures';
+
+import * as generateFields from './GenerateFields';
+import * as styleGrid from './StyleGrid';
 
 const user = userEvent.setup();
 
@@ -83,6 +87,20 @@ describe('the form', () => {
     expect(screen.getByText('Use 100 characters or fewer.')).toBeOnTheScreen();
   });
 
+  it('renders neither the screen nor the style grid for a keystroke', async () => {
+    const renderFields = jest.spyOn(generateFields, 'GenerateFields');
+    const renderStyleGrid = jest.spyOn(styleGrid, 'StyleGrid');
+    await openForm();
+    expect(renderStyleGrid).toHaveBeenCalled();
+    renderFields.mockClear();
+    renderStyleGrid.mockClear();
+
+    await user.type(screen.getByLabelText('Video title'), 'My first vlog');
+
+    expect(renderFields).not.toHaveBeenCalled();
+    expect(renderStyleGrid).not.toHaveBeenCalled();
+  });
+
   it('is disabled with its reason while offline', async () => {
     await openForm();
 
@@ -151,11 +169,27 @@ describe('the draft', () => {
     expect(screen.getByLabelText('Video title')).toHaveDisplayValue('Other');
     expect(getDraft().title).toBe('Half a thought');
   });
+});
 
-  it("ignores a link's unknown platform", async () => {
+describe('a link', () => {
+  it('keeps the default platform in place of an unknown one', async () => {
     await openForm({}, '/generate?platform=myspace');
 
     expect(screen.getByRole('radio', { name: 'YouTube' })).toBeChecked();
+  });
+
+  it('fills in the last value of a repeated parameter', async () => {
+    await openForm({}, '/generate?title=First&title=Second');
+
+    expect(screen.getByLabelText('Video title')).toHaveDisplayValue('Second');
+  });
+
+  it('fills in a form that is already open', async () => {
+    await openForm();
+
+    act(() => router.navigate('/generate?title=Linked'));
+
+    expect(await screen.findByLabelText('Video title')).toHaveDisplayValue('Linked');
   });
 });
 

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import type { Config } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
-import { Notice, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { useBrandOptions } from '@/hooks/useBrandOptions';
 import { useGeneration } from '@/hooks/useGeneration';
 import {
@@ -79,14 +79,6 @@ export function GenerateScreen({ config, params }: GenerateScreenProps): ReactEl
         />
       }
     >
-      {brandOptions.hasFailed && (
-        <Notice
-          tone="warning"
-          message="Couldn't load your brand styles and elements, so they won't be used."
-          actionLabel="Try again"
-          onAction={brandOptions.refetch}
-        />
-      )}
       <GenerateFields control={control} config={config} brandOptions={brandOptions} />
     </Screen>
   );

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Style, StyleId, StyleProfile } from '@/api/types';
 import { ProfilePreview } from '@/components/brand/ProfilePreview';
+import { ImageOption } from '@/components/options/ImageOption';
 import { FieldLabel, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/theme';
-import { ImageOption } from '@/components/options/ImageOption';
 
 import { STYLE_TILES } from './styleTiles';
 
