@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useIsSignedIn } from '@/api/session';
 import { Frame } from '@/components/navigation/Frame';
-import { STACK_OPTIONS } from '@/components/navigation/stackOptions';
+import { FADE_OPTIONS } from '@/components/navigation/stackOptions';
 import { ToastHost } from '@/components/ui';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
@@ -15,7 +15,7 @@ export default function RootLayout(): ReactElement {
   return (
     <Frame>
       <StatusBar style="dark" />
-      <Stack screenOptions={{ ...STACK_OPTIONS, animation: 'fade' }}>
+      <Stack screenOptions={FADE_OPTIONS}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>

@@ -1,10 +1,15 @@
-import { Stack } from 'expo-router';
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OfflinePrefetcher } from '@/components/navigation/OfflinePrefetcher';
-import { MODAL_OPTIONS, STACK_OPTIONS } from '@/components/navigation/stackOptions';
+import { FADE_OPTIONS, MODAL_OPTIONS, STACK_OPTIONS } from '@/components/navigation/stackOptions';
 
-const MODAL_ROUTES = new Set(['generate', 'result/[id]', 'paywall', 'score-card/[id]']);
+const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
+  generate: MODAL_OPTIONS,
+  paywall: MODAL_OPTIONS,
+  'score-card/[id]': MODAL_OPTIONS,
+  'result/[id]': FADE_OPTIONS,
+};
 
 // A deep link opens above the tabs, so that Back has a destination.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -13,11 +18,7 @@ export default function AppLayout(): ReactElement {
   return (
     <>
       <OfflinePrefetcher />
-      <Stack
-        screenOptions={({ route }) =>
-          MODAL_ROUTES.has(route.name) ? MODAL_OPTIONS : STACK_OPTIONS
-        }
-      />
+      <Stack screenOptions={({ route }) => ROUTE_OPTIONS[route.name] ?? STACK_OPTIONS} />
     </>
   );
 }

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/api/network';
 import { Button, type ButtonProps } from '@/components/ui';
 import { useQuota } from '@/hooks/useQuota';
-import type { QuotaName } from '@/lib/quota';
+import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
 import { openQuotaPaywall } from '@/services/aiRequest';
 import { spacing } from '@/theme';
 
 import { QuotaCaption } from './QuotaCaption';
 
-interface QuotaButtonProps extends Omit<ButtonProps, 'dimmed'> {
+interface QuotaButtonProps extends Omit<ButtonProps, 'dimmed' | 'detail'> {
   quota: QuotaName;
-  /** When false, only `label` shows, and the caller places a QuotaCaption nearby. */
+  /** When false, the button states its cost under `label`, and fits beside another button. */
   showCount?: boolean;
 }
 
@@ -28,6 +28,7 @@ export function QuotaButton({
   const isOnline = useIsOnline();
   const { remainingCount, isExhausted } = useQuota(quota);
   const hasCount = showCount && remainingCount !== undefined;
+  const cost = isExhausted ? 'None left' : `Uses 1 ${QUOTA_UNITS[quota]}`;
 
   return (
     <View style={styles.container}>
@@ -35,7 +36,8 @@ export function QuotaButton({
       <Button
         {...props}
         label={hasCount ? `${label} · ${remainingCount} left` : label}
-        accessibilityHint={isExhausted ? 'Opens the plans' : undefined}
+        detail={showCount ? undefined : cost}
+        accessibilityHint={isExhausted ? 'Opens the plans' : cost}
         disabled={!isOnline || (disabled && !isExhausted)}
         dimmed={isExhausted}
         onPress={isExhausted ? () => openQuotaPaywall(quota) : onPress}

@@ -22,8 +22,6 @@ interface GenerationStatusScreenProps {
   request: GenerateRequest;
   /** Returns to the form after a failure. */
   onEdit: () => void;
-  /** Replaces the close button's action. */
-  onClose?: () => void;
 }
 
 /** A running generation's progress, or its failure. */
@@ -31,7 +29,6 @@ export function GenerationStatusScreen({
   generation: { failure, stepIndex, retry },
   request,
   onEdit,
-  onClose,
 }: GenerationStatusScreenProps): ReactElement {
   const { height } = useWindowDimensions();
   const platform = useConfig().data?.platforms.find(({ id }) => id === request.platform);
@@ -48,7 +45,6 @@ export function GenerationStatusScreen({
     <Screen
       header="close"
       title="New thumbnail"
-      onBack={onClose}
       contentStyle={[styles.content, { paddingTop: height * TOP_PADDING_FRACTION }]}
       footer={
         failure && (

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 
+import { durations } from '@/lib/motion';
 import { colors } from '@/theme';
 
 /** Screens draw their own headers. */
@@ -16,4 +17,11 @@ export const MODAL_OPTIONS: NativeStackNavigationOptions = {
   ...STACK_OPTIONS,
   animation: 'slide_from_bottom',
   animationDuration: 280,
+};
+
+/** A screen that takes the place of the previous one. */
+export const FADE_OPTIONS: NativeStackNavigationOptions = {
+  ...STACK_OPTIONS,
+  animation: 'fade',
+  animationDuration: durations.short,
 };

@@ -48,10 +48,6 @@ const FEEDS: Record<PlatformId, FeedDefinition> = {
   },
 };
 
-export function hasCompactFeed(platform: PlatformId): boolean {
-  return platform === 'youtube' || platform === 'twitter';
-}
-
 /** Shows the thumbnail at feed size, with the crop and overlays of its platform. */
 export function FeedPreview({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
   const { Layout, context, description } = FEEDS[thumbnail.platform];

@@ -1,10 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { ThumbnailDetail } from '@/api/types';
 import {
   buildThumbnail,
   buildThumbnailDetail,
   buildUsage,
+  errorResponse,
   renderApp,
   setOnline,
   stubApi,
@@ -53,7 +55,16 @@ it('leaves only Close enabled while offline', async () => {
   setOnline(false);
 
   expect(screen.getByRole('button', { disabled: false })).toHaveAccessibleName('Close');
-  expect(screen.getByText('Grading and saving need a connection.')).toBeOnTheScreen();
+  expect(screen.getByText(/Saving, sharing and grading need a connection/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Regenerate', /Uses 1 generation/],
+  ['Grade now', /Uses 1 grading/],
+])('states the cost of %s on its button', async (name, expectedCost) => {
+  await openResult();
+
+  expect(screen.getByRole('button', { name })).toHaveTextContent(expectedCost);
 });
 
 it('says why a headline was omitted', async () => {
@@ -96,6 +107,16 @@ describe('Regenerate', () => {
     expect(api.getRequests(GENERATE_ROUTE)[0]?.body).toEqual({ ...request, platform: 'youtube' });
   });
 
+  it('returns from a failure to the thumbnail when the user goes back', async () => {
+    await openResult({}, { [GENERATE_ROUTE]: errorResponse(502, 'ai_unavailable') });
+    await pressButton('Regenerate');
+    await screen.findByText("The AI isn't available");
+
+    act(() => router.back());
+
+    expect(await screen.findByText('Here it is')).toBeOnTheScreen();
+  });
+
   it('opens the form when the profile was deleted', async () => {
     const { api, app } = await openResult({ profileId: 'deleted-profile' }, PRO_ROUTES);
 
@@ -125,6 +146,25 @@ describe('Remove watermark', () => {
 
     await waitFor(() => expect(app.getPathname()).toBe('/result/thumbnail-2'));
     expect(api.getRequests(VERSION_ROUTE)[0]?.body).toEqual(headline);
+  });
+
+  it('leaves a screen that was opened during the request unchanged', async () => {
+    let finishRequest = () => {};
+    const { app } = await openResult(
+      { watermarked: true },
+      {
+        'GET /usage': buildUsage({ plan: 'creator' }),
+        [VERSION_ROUTE]: () =>
+          new Promise((resolve) => (finishRequest = () => resolve(buildThumbnail({ id: 'copy' })))),
+      },
+    );
+    await pressButton(/Remove watermark/);
+    await pressButton(/Edit headline/);
+
+    await act(async () => finishRequest());
+    await screen.findByText('Saved a copy without the watermark');
+
+    expect(app.getPathname()).toBe('/headline/thumbnail-1');
   });
 
   it('is not offered for a thumbnail without one', async () => {

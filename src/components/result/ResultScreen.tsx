@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationProp } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOnline } from '@/api/network';
 import type { Thumbnail } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
-import { QuotaCaption } from '@/components/ai/QuotaCaption';
 import { GenerationStatusScreen } from '@/components/generate/GenerationStatusScreen';
 import { getThumbnailTitle, ThumbnailFrame } from '@/components/thumbnail';
 import { Button, ButtonRow, Chip, Screen } from '@/components/ui';
@@ -21,17 +21,14 @@ import { getIdempotencyKey } from '@/services/aiRequest';
 import { spacing } from '@/theme';
 
 import { EditHeadlineRow } from './EditHeadlineRow';
-import { FeedPreview, hasCompactFeed } from './FeedPreview';
+import { FeedPreview } from './FeedPreview';
 import { OtherPlatformRow } from './OtherPlatformRow';
 import { RemoveWatermarkRow } from './RemoveWatermarkRow';
 
 const FRAME_HEIGHT_FRACTION = 0.4;
 
-function showThumbnail({ id }: Thumbnail): void {
-  router.setParams({ id });
-}
-
 export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElement {
+  const navigation = useNavigation<NavigationProp<{ result: { id: string } }, 'result'>>();
   const { height } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
   const isOnline = useIsOnline();
@@ -42,6 +39,14 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
   const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionDialog } =
     useThumbnailExport();
   const request = extractGenerateRequest(thumbnail);
+
+  // Close, a swipe and Android's back button all return from a failure to the last thumbnail.
+  usePreventRemove(generation.status === 'failed', generation.reset);
+
+  // `router.setParams` would change whichever screen the user has opened since the request began.
+  function showThumbnail({ id }: Thumbnail): void {
+    navigation.setParams({ id });
+  }
 
   function openForm(): void {
     generation.reset();
@@ -59,48 +64,36 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
 
   if (generation.body) {
     return (
-      <GenerationStatusScreen
-        generation={generation}
-        request={generation.body}
-        onEdit={openForm}
-        onClose={generation.failure && generation.reset}
-      />
+      <GenerationStatusScreen generation={generation} request={generation.body} onEdit={openForm} />
     );
   }
 
-  const isPreviewFirst = hasCompactFeed(thumbnail.platform);
   const size = formatDimensions(thumbnail.width, thumbnail.height);
   return (
     <Screen
       header="close"
       title="Here it is"
       headerRight={remainingCount !== undefined && <Chip label={`${remainingCount} left`} />}
+      offlineMessage="You're offline. Saving, sharing and grading need a connection."
       footer={
-        <>
-          <QuotaCaption
+        <ButtonRow>
+          <QuotaButton
             quota="gradings"
-            actionLabel="Grade now"
-            offlineReason="Grading and saving need a connection."
+            label="Grade now"
+            icon="ribbon-outline"
+            variant="secondary"
+            showCount={false}
+            onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
           />
-          <ButtonRow>
-            <QuotaButton
-              quota="gradings"
-              label="Grade now"
-              icon="ribbon-outline"
-              variant="secondary"
-              showCount={false}
-              onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
-            />
-            <Button
-              label={isNarrowWindow ? 'Save' : 'Save to Photos'}
-              aria-label="Save to Photos"
-              icon="download-outline"
-              loading={isSaving}
-              disabled={!isOnline}
-              onPress={() => saveThumbnail(thumbnail)}
-            />
-          </ButtonRow>
-        </>
+          <Button
+            label={isNarrowWindow ? 'Save' : 'Save to Photos'}
+            aria-label="Save to Photos"
+            icon="download-outline"
+            loading={isSaving}
+            disabled={!isOnline}
+            onPress={() => saveThumbnail(thumbnail)}
+          />
+        </ButtonRow>
       }
     >
       <ThumbnailFrame
@@ -110,10 +103,8 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
         caption={getThumbnailTitle(thumbnail)}
         captionDetail={`${getPlatformName(thumbnail.platform)} · ${size}`}
       />
-      <EditHeadlineRow thumbnail={thumbnail} />
-      {/* A tall preview comes after the actions, so that they stay in view. */}
-      {isPreviewFirst && <FeedPreview thumbnail={thumbnail} />}
       <View style={styles.actions}>
+        <EditHeadlineRow thumbnail={thumbnail} />
         <ButtonRow>
           <Button
             label="Share"
@@ -133,13 +124,8 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
             onPress={regenerateThumbnail}
           />
         </ButtonRow>
-        <QuotaCaption
-          quota="generations"
-          actionLabel="Regenerate"
-          offlineReason="Sharing and regenerating need a connection."
-        />
       </View>
-      {!isPreviewFirst && <FeedPreview thumbnail={thumbnail} />}
+      <FeedPreview thumbnail={thumbnail} />
       <View style={styles.actions}>
         <OtherPlatformRow request={request} />
         <RemoveWatermarkRow thumbnail={thumbnail} onRemoved={showThumbnail} />
