@@ -27,3 +27,11 @@ it('unfocuses queries while the app is in the background', () => {
 
   expect(focusManager.isFocused()).toBe(false);
 });
+
+it('rereads the network state on return to the foreground', () => {
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  listener('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { PastDueNotice } from '@/components/billing/PastDueNotice';
 import { GenerationNotices } from '@/components/home/GenerationNotices';
 import { HomeActions } from '@/components/home/HomeActions';
-import { HomeSummary, refetchActiveQueries } from '@/components/home/HomeSummary';
+import { HomeSummary } from '@/components/home/HomeSummary';
 import { IconButton, Screen } from '@/components/ui';
 
 export default function HomeRoute(): ReactElement {

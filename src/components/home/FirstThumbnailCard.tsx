@@ -7,7 +7,7 @@ import type { StyleId } from '@/api/types';
 import { STYLE_TILES } from '@/components/generate/styleTiles';
 import { Button, FadeIn, Text, Touchable } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { colors, imageArea, imageCard, radii, spacing } from '@/theme';
 
 const SUGGESTED_STYLE_IDS: StyleId[] = ['vlog', 'gaming', 'cinematic'];
 
@@ -56,12 +56,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
   },
   suggestions: { flexDirection: 'row', gap: spacing.sm },
-  frame: {
-    flex: 1,
-    padding: spacing.xs,
-    borderRadius: radii.frame,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
-  },
-  image: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.image },
+  frame: { ...imageCard, flex: 1, padding: spacing.xs },
+  image: { ...imageArea, aspectRatio: 16 / 9 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STYLE_TILES } from '@/components/generate/styleTiles';
 import { Icon, Text, Touchable, useIsLargeText, type IconName } from '@/components/ui';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { colors, imageArea, imageCard, radii, shadows, spacing } from '@/theme';
 
 export function HomeActions(): ReactElement {
   const isLargeText = useIsLargeText();
@@ -94,15 +94,14 @@ const styles = StyleSheet.create({
   heroText: { flex: 1, minWidth: 140 },
   heroDescription: { maxWidth: 160 },
   heroFrame: {
+    ...imageCard,
     width: '46%',
     flexShrink: 1,
     padding: spacing.xs,
-    borderRadius: radii.frame,
-    backgroundColor: colors.surface,
     boxShadow: shadows.raised,
     transform: [{ rotate: '6deg' }],
   },
-  heroImage: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.image },
+  heroImage: { ...imageArea, aspectRatio: 16 / 9 },
   row: { flexDirection: 'row', gap: spacing.md },
   rowCard: { flex: 1 },
   card: {

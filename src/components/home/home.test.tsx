@@ -1,9 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { refreshAccount } from '@/api/account';
 import {
   buildThumbnail,
   buildUsage,
   errorResponse,
+  failWithNetworkError,
   neverRespond,
   renderApp,
   setOnline,
@@ -34,6 +36,17 @@ it('reloads the usage after an error', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('Used on Starter')).toBeOnTheScreen();
+});
+
+it('says that it shows saved data when the server is unreachable', async () => {
+  const { api } = await openHome();
+  await screen.findByText('Used on Starter');
+
+  api.setRoutes({ 'GET /usage': failWithNetworkError });
+  await act(refreshAccount);
+
+  expect(await screen.findByText(/Showing what's saved/)).toBeOnTheScreen();
+  expect(screen.getByText('Used on Starter')).toBeOnTheScreen();
 });
 
 it('starts the first generation in a suggested style', async () => {

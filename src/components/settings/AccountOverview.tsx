@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { refreshAccount, useMe, useUsage } from '@/api/account';
-import { QueryFallback, SectionHeader, Skeleton, SkeletonGroup } from '@/components/ui';
+import {
+  QueryFallback,
+  RefreshErrorNotice,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
 import { AccountCard } from './AccountCard';
@@ -23,6 +29,7 @@ export function AccountOverview(): ReactElement {
   }
   return (
     <>
+      <RefreshErrorNotice query={usage} />
       <AccountCard user={me.data} />
       <View style={styles.section}>
         <SectionHeader title="Your plan" />
