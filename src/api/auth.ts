@@ -1,7 +1,7 @@
 import { requestApi } from './client';
 import type { Session, SocialAuthorization } from './types';
 
-export interface SocialCredential {
+interface SocialCredential {
   state: string;
   code: string;
   codeVerifier: string;
@@ -27,8 +27,9 @@ export function completeSocialSignIn(credential: SocialCredential): Promise<Sess
   return requestApi((api) => api.POST('/auth/social', { body: credential }));
 }
 
-export async function revokeSession(): Promise<void> {
-  await requestApi((api) => api.DELETE('/auth/session'));
+/** Takes the session's `headers`, because the device may already have dropped its token. */
+export async function revokeSession(headers: Record<string, string>): Promise<void> {
+  await requestApi((api) => api.DELETE('/auth/session', { headers }));
 }
 
 export async function requestAccountDeletion(): Promise<void> {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { usageQuery } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
 import { endSession, getSessionToken } from '@/api/session';
-import { createFakeDevice, failWithNetworkError, stubApi } from '@/test';
+import { createFakeDevice, failWithNetworkError, setOnline, stubApi } from '@/test';
 
 import { restoreSession, signOut, startSession } from './session';
 
@@ -53,4 +53,17 @@ it('signs out when the server is unreachable', async () => {
   await signOut();
 
   expect(getSessionToken()).toBeNull();
+});
+
+it('revokes the session on reconnect after an offline sign-out', async () => {
+  const api = stubApi({ 'DELETE /auth/session': null });
+  setOnline(false);
+  await signOut();
+  expect(api.getRequests('DELETE /auth/session')).toEqual([]);
+
+  setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const [request] = api.getRequests('DELETE /auth/session');
+  expect(request?.headers.get('Authorization')).toBe('Bearer test-token');
 });

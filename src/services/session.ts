@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { requestAccountDeletion, revokeSession } from '@/api/auth';
+import { getAuthHeaders } from '@/api/client';
+import { waitUntilOnline } from '@/api/network';
 import { clearQueryCache, startQueryPersistence } from '@/api/queryPersistence';
 import { endSession, setSessionToken } from '@/api/session';
 import type { Device } from '@/device';
@@ -21,9 +23,12 @@ export async function startSession(device: Device, token: string): Promise<void>
   setSessionToken(token);
 }
 
-/** Ends the session on this device at once, and on the server if it is reachable. */
+/** Ends the session on this device at once, and on the server once the device is online. */
 export async function signOut(): Promise<void> {
-  revokeSession().catch(() => undefined);
+  const headers = getAuthHeaders();
+  waitUntilOnline()
+    .then(() => revokeSession(headers))
+    .catch(() => undefined);
   await endSession();
 }
 

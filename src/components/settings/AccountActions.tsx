@@ -8,6 +8,10 @@ import { Card, ConfirmDialog, Divider, ListRow, SectionHeader, showToast } from 
 import { deleteAccount, signOut } from '@/services/session';
 import { spacing } from '@/theme';
 
+const SIGN_OUT_MESSAGE =
+  'Your thumbnails stay in your account. Drafts and offline copies are removed from this phone.';
+const OFFLINE_WARNING = "You're offline, and you'll need a connection to sign back in.";
+
 export function AccountActions(): ReactElement {
   return (
     <View style={styles.section}>
@@ -22,6 +26,7 @@ export function AccountActions(): ReactElement {
 }
 
 function SignOutRow(): ReactElement {
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -30,7 +35,7 @@ function SignOutRow(): ReactElement {
       <ConfirmDialog
         visible={isConfirming}
         title="Sign out?"
-        message="Your thumbnails stay in your account. Drafts and offline copies are removed from this phone."
+        message={isOnline ? SIGN_OUT_MESSAGE : `${OFFLINE_WARNING} ${SIGN_OUT_MESSAGE}`}
         confirmLabel="Sign out"
         onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}

@@ -82,6 +82,15 @@ describe('sign out', () => {
     expect(request?.headers.get('Authorization')).toBe('Bearer test-token');
   });
 
+  it('warns while offline that signing in again needs a connection', async () => {
+    await renderSettings();
+    setOnline(false);
+
+    await pressButton(/Sign out/);
+
+    expect(await screen.findByText(/need a connection to sign back in/)).toBeOnTheScreen();
+  });
+
   it("removes the account's data from the device", async () => {
     const { device } = await renderSettings();
     await AsyncStorage.setItem('draft', 'Unreleased video');
