@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { errorResponse, renderApp, stubApi } from '@/test';
+import { buildUser, errorResponse, renderApp, stubApi } from '@/test';
 
 import { redirectSystemPath } from '../../../app/+native-intent';
 
@@ -35,6 +35,20 @@ it('replaces a screen that throws with a reload prompt', async () => {
   await renderApp('/settings');
 
   expect(await screen.findByRole('button', { name: 'Reload' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+it('drops the cached response that caused a crash on reload', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const api = stubApi({ 'GET /me': { id: 'user-without-email' } });
+  await renderApp('/settings');
+  const reloadButton = await screen.findByRole('button', { name: 'Reload' });
+
+  api.setRoutes({ 'GET /me': buildUser() });
+  fireEvent.press(reloadButton);
+  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+
+  expect(await screen.findByText('creator@example.com')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
 
