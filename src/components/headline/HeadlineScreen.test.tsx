@@ -79,6 +79,16 @@ it('explains the edit limit and keeps the text', async () => {
   expect(field).toHaveDisplayValue('My first vlog');
 });
 
+it('disables Apply at the edit limit', async () => {
+  const { field } = await openEditor(errorResponse(409, 'conflict'));
+
+  await user.paste(field, 'My first vlog');
+  await user.press(screen.getByRole('button', APPLY_BUTTON));
+  await screen.findByText(/used all of its free edits/);
+
+  expect(screen.getByRole('button', APPLY_BUTTON)).toBeDisabled();
+});
+
 it('asks before discarding typed text', async () => {
   const { field } = await openEditor();
 

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller, useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { getErrorCode } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Config, Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
@@ -40,6 +41,7 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
     compute: (values) => isHeadlineChanged(thumbnail, values),
   });
   const isRemoving = useWatch({ control, name: 'position' }) === 'none';
+  const isAtEditLimit = getErrorCode(createVersion.error) === 'conflict';
   const versionId = createVersion.data?.id;
   const { discardDialog } = useDiscardGuard(Boolean(formState.dirtyFields.text) && !versionId);
 
@@ -70,7 +72,7 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
           )}
           <Button
             label={isRemoving ? 'Remove headline · Free' : 'Apply headline · Free'}
-            disabled={!isOnline || !isChanged}
+            disabled={!isOnline || !isChanged || isAtEditLimit}
             loading={createVersion.isPending || createVersion.isSuccess}
             onPress={submitForm}
           />
