@@ -99,6 +99,9 @@ test('settings with a subscription', async ({ page, context }) => {
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'settings-offline');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(page, 'settings-sign-out-offline');
 });
 
 test('settings past due', async ({ page }) => {
@@ -117,6 +120,14 @@ test('settings loading and failed', async ({ page }) => {
   await page.reload();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'settings-error');
+});
+
+test('crash', async ({ page }) => {
+  await signUp(page);
+  await page.route(`${API_ORIGIN}/me`, (route) => route.fulfill({ json: {} }));
+  await page.goto('/settings');
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
+  await captureScreen(page, 'crash');
 });
 
 test('unknown link', async ({ page }) => {

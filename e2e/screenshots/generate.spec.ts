@@ -1,4 +1,5 @@
 import {
+  API_ORIGIN,
   captureScreen,
   configureAI,
   createPng,
@@ -56,6 +57,23 @@ test('form at quota', async ({ page }) => {
   await captureScreen(page, 'generate-at-quota');
 });
 
+test('form on Pro at quota', async ({ page }) => {
+  const account = await signUp(page, 'pro');
+  const usage = { ...(await account.getUsage()), generations: { usedCount: 50, limit: 50 } };
+  await page.route(`${API_ORIGIN}/usage`, (route) => route.fulfill({ json: usage }));
+  await fillGenerateForm(page);
+  await expect(page.getByText(/^No generations left/)).toBeVisible();
+  await captureScreen(page, 'generate-pro-at-quota');
+});
+
+test('form on Pro without its brand options', async ({ page }) => {
+  await signUp(page, 'pro');
+  await page.route(`${API_ORIGIN}/elements`, (route) => route.abort());
+  await page.goto('/generate');
+  await expect(page.getByText(/^Couldn't load your brand/)).toBeVisible();
+  await captureScreen(page, 'generate-brand-error');
+});
+
 test('form on Pro', async ({ page }) => {
   const account = await signUp(page, 'pro');
   await account.createProfile();
@@ -84,6 +102,19 @@ test('progress and timeout', async ({ page }) => {
   await captureScreen(page, 'generate-timeout');
 });
 
+test('no answer for a minute', async ({ page }) => {
+  await signUp(page);
+  await page.clock.install();
+  await page.route(GENERATE_URL, () => {});
+  await startGeneration(page);
+  await expect(page.getByRole('progressbar', { name: /^Step 1/ })).toBeVisible();
+  await captureScreen(page, 'generate-queued');
+
+  await page.clock.fastForward('01:00');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'generate-no-answer');
+});
+
 test('portrait progress and lost network', async ({ page, context }) => {
   await signUp(page);
   await configureAI({ mode: 'timeout' });
@@ -109,6 +140,8 @@ for (const mode of ['refusal', 'error'] as const) {
 for (const [status, code] of [
   [503, 'service_unavailable'],
   [429, 'rate_limited'],
+  [403, 'pro_required'],
+  [404, 'not_found'],
 ] as const) {
   test(code, async ({ page }) => {
     await signUp(page);

@@ -25,6 +25,12 @@ test('home with thumbnails', async ({ page, context }) => {
   await context.setOffline(true);
   await expect(page.getByText(/You're offline/)).toBeVisible();
   await captureScreen(page, 'home-offline');
+
+  await page.route(/:8080\/(usage|thumbnails)/, (route) => route.abort());
+  await context.setOffline(false);
+  await page.reload();
+  await expect(page.getByText(/^Couldn't refresh/)).toBeVisible();
+  await captureScreen(page, 'home-refresh-error');
 });
 
 test('home with unfinished generations', async ({ page }) => {

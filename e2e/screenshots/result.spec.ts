@@ -35,6 +35,19 @@ for (const request of [
   });
 }
 
+test('result at quota with a long title', async ({ page }) => {
+  const account = await signUp(page);
+  await account.generateThumbnail();
+  const thumbnail = await account.generateThumbnail({
+    title:
+      'I spent thirty days alone in the Alps with no phone and this is what happened to my mind',
+    styleId: 'cinematic',
+  });
+  await page.goto(`/result/${thumbnail.id}`);
+  await expect(page.getByText('None left')).toBeVisible();
+  await captureScreen(page, 'result-at-quota');
+});
+
 test('result without a drawable headline', async ({ page }) => {
   const account = await signUp(page);
   const thumbnail = await account.generateThumbnail({ title: 'ჩემი პირველი ვლოგი' });
@@ -71,6 +84,13 @@ test('headline editor', async ({ page }) => {
   await page.getByRole('button', { name: 'Apply headline' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'headline-error');
+
+  await page.route('**/versions', (route) =>
+    route.fulfill({ status: 409, json: { code: 'conflict', message: 'version limit reached' } }),
+  );
+  await page.getByRole('button', { name: 'Apply headline' }).click();
+  await expect(page.getByText(/all of its free edits/)).toBeVisible();
+  await captureScreen(page, 'headline-edit-limit');
 
   await page.unroute('**/versions');
   await page.getByRole('button', { name: 'Apply headline' }).click();
