@@ -6,7 +6,7 @@ import { endSession, getSessionToken } from './session';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export type ApiClient = Client<paths>;
+type ApiClient = Client<paths>;
 
 export interface RequestOptions {
   signal?: AbortSignal;

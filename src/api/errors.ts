@@ -1,7 +1,7 @@
 import type { ErrorBody, ErrorCode } from './types';
 
 /** The contract's codes, plus the two failures that have no response. */
-export type ApiErrorCode = ErrorCode | 'network' | 'timeout';
+type ApiErrorCode = ErrorCode | 'network' | 'timeout';
 
 export interface ErrorDescription {
   code: ApiErrorCode | 'unknown';
@@ -31,6 +31,8 @@ export class ApiError extends Error {
     this.body = body;
   }
 }
+
+const SERVER_FAULT_MESSAGE = "It's on our side. Try again in a moment.";
 
 const DESCRIPTIONS: Record<ErrorDescription['code'], Omit<ErrorDescription, 'code'>> = {
   network: {
@@ -105,7 +107,7 @@ const DESCRIPTIONS: Record<ErrorDescription['code'], Omit<ErrorDescription, 'cod
   },
   ai_unavailable: {
     title: "The AI isn't available",
-    message: "It's a problem on our side. Try again in a moment.",
+    message: SERVER_FAULT_MESSAGE,
     isRetryable: true,
   },
   ai_timeout: {
@@ -115,12 +117,12 @@ const DESCRIPTIONS: Record<ErrorDescription['code'], Omit<ErrorDescription, 'cod
   },
   service_unavailable: {
     title: 'Thumbstamp is having trouble',
-    message: "It's a problem on our side. Try again in a moment.",
+    message: SERVER_FAULT_MESSAGE,
     isRetryable: true,
   },
   internal: {
     title: 'Something went wrong',
-    message: "It's a problem on our side. Try again in a moment.",
+    message: SERVER_FAULT_MESSAGE,
     isRetryable: true,
   },
   unknown: {

@@ -7,7 +7,7 @@ import type { GenerateRequest, Thumbnail, ThumbnailDetail, UnfinishedGeneration 
 
 const POLL_INTERVAL_MS = 3_000;
 
-export const generationsQuery = queryOptions({
+const generationsQuery = queryOptions({
   queryKey: queryKeys.generations,
   queryFn: ({ signal }) => fetchGenerations(signal),
 });

@@ -1,6 +1,6 @@
 import { getApiUrl, getAuthHeaders } from './client';
 
-export interface AuthorizedImageSource {
+interface AuthorizedImageSource {
   uri: string;
   headers: Record<string, string>;
 }

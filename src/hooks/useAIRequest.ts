@@ -99,10 +99,10 @@ export function useAIRequest<Body, Result>({
   });
 
   const hasLostConnection = getErrorCode(error) === 'network';
-  const resume = useEffectEvent(retry);
+  const resumeRequest = useEffectEvent(retry);
   useEffect(() => {
     return hasLostConnection
-      ? onlineManager.subscribe((isOnline) => isOnline && resume())
+      ? onlineManager.subscribe((isOnline) => isOnline && resumeRequest())
       : undefined;
   }, [hasLostConnection]);
 

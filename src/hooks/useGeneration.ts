@@ -19,9 +19,9 @@ export interface Generation extends AIRequest<GenerateRequest> {
 export function useGeneration(onSuccess?: (thumbnail: Thumbnail) => void): Generation {
   const navigation = useNavigation();
   const unfinishedGenerations = useUnfinishedGenerations();
-  const request = useAIRequest({ quota: 'generations', send, onSuccess });
+  const request = useAIRequest({ quota: 'generations', send: sendRequest, onSuccess });
 
-  async function send(body: GenerateRequest, options: AIRequestOptions): Promise<Thumbnail> {
+  async function sendRequest(body: GenerateRequest, options: AIRequestOptions): Promise<Thumbnail> {
     const thumbnail = await generateThumbnail(body, options);
     clearGeneratedDraft(body.title);
     playHaptic('success');
@@ -32,7 +32,7 @@ export function useGeneration(onSuccess?: (thumbnail: Thumbnail) => void): Gener
   }
 
   // After a restart only the server knows the key of a request that is running or has failed.
-  function start(body: GenerateRequest, idempotencyKey?: string): void {
+  function startGeneration(body: GenerateRequest, idempotencyKey?: string): void {
     const unfinished = unfinishedGenerations.find((item) => isSameRequest(item.request, body));
     request.start(unfinished?.request ?? body, unfinished?.idempotencyKey ?? idempotencyKey);
   }
@@ -42,5 +42,9 @@ export function useGeneration(onSuccess?: (thumbnail: Thumbnail) => void): Gener
     .filter((item) => isPending(item) && item.idempotencyKey === request.idempotencyKey)
     .map((item) => item.stage);
 
-  return { ...request, start, stepIndex: getStepIndex(request.stage, ...polledStages) };
+  return {
+    ...request,
+    start: startGeneration,
+    stepIndex: getStepIndex(request.stage, ...polledStages),
+  };
 }

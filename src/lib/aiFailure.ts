@@ -38,7 +38,7 @@ const TEXTS_BY_QUOTA: Record<QuotaName, FailureTexts> = {
       message: 'Pick one of the built-in styles to carry on.',
     },
     not_found: {
-      title: 'That brand style or element is gone',
+      title: 'A style or element is gone',
       message: 'It was deleted. Pick another to carry on.',
     },
   },

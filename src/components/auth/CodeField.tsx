@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { CODE_LENGTH, parseCodeInput } from '@/lib/signIn';
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii, selectedBorder, spacing } from '@/theme';
 
 interface CodeFieldProps {
   value: string;
@@ -23,7 +23,7 @@ export function CodeField({ value, isInvalid, onChange }: CodeFieldProps): React
           return (
             <View
               key={index}
-              style={[styles.cell, isInvalid && styles.invalidCell, isActive && styles.activeCell]}
+              style={[styles.cell, isInvalid && styles.invalidCell, isActive && selectedBorder]}
             >
               {isActive ? (
                 <View style={styles.caret} />
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   invalidCell: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
-  activeCell: { borderWidth: 2, borderColor: colors.accent },
   caret: { width: 2, height: 24, borderRadius: radii.pill, backgroundColor: colors.accent },
   // iOS ignores touches on a view whose opacity is 0.01 or less. Tiny text keeps the cursor at the end.
   input: { opacity: 0.02, fontSize: 1, color: colors.background },

@@ -35,7 +35,7 @@ export function EmailForm(): ReactElement {
       setError('email', { message: "We can't send a code to that address. Check it for typos." });
     },
   });
-  const submit = handleSubmit(({ email }) => {
+  const submitForm = handleSubmit(({ email }) => {
     // The keyboard would cover a failure notice.
     Keyboard.dismiss();
     if (isOnline && !request.isPending) request.mutate(email);
@@ -57,7 +57,7 @@ export function EmailForm(): ReactElement {
             error={fieldState.error?.message}
             onChangeText={field.onChange}
             onBlur={field.onBlur}
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={() => submitForm()}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"
@@ -70,12 +70,12 @@ export function EmailForm(): ReactElement {
         label="Email me a code"
         loading={request.isPending}
         disabled={!isOnline}
-        onPress={submit}
+        onPress={submitForm}
       />
       {hasSendError && (
         <SendCodeError
           error={request.error}
-          onRetry={submit}
+          onRetry={submitForm}
           onEnterCode={() => openCodeEntry(request.variables)}
         />
       )}
