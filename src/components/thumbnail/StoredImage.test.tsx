@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Text } from 'react-native';
 
 import { renderWithProviders, setOnline, TEST_API_URL, TEST_TOKEN } from '@/test';
 
@@ -38,4 +39,20 @@ describe('StoredImage', () => {
 
     expect(listUris()).toEqual([`${TEST_API_URL}/images/full.jpg`]);
   });
+});
+
+it('shows its loading indicator until the preview has loaded', () => {
+  renderWithProviders(
+    <StoredImage
+      imageKey="image"
+      previewKey="preview"
+      label="Alps"
+      loadingIndicator={<Text>Loading</Text>}
+    />,
+  );
+  expect(screen.getByText('Loading')).toBeOnTheScreen();
+
+  fireEvent(screen.UNSAFE_getAllByType(Image)[0]!, 'loadEnd');
+
+  expect(screen.queryByText('Loading')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -18,6 +18,8 @@ interface StoredImageProps {
   /** When false, the image is decoded at full resolution, for zooming. */
   allowDownscaling?: boolean;
   blurRadius?: number;
+  /** Shown until the image or its preview loads or fails. */
+  loadingIndicator?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,9 +28,13 @@ export function StoredImage({
   imageKey,
   previewKey,
   label,
+  loadingIndicator,
   style,
   ...layerProps
 }: StoredImageProps): ReactElement {
+  const [settledKey, setSettledKey] = useState<string>();
+  const onLoadEnd = loadingIndicator ? () => setSettledKey(imageKey) : undefined;
+
   return (
     <View
       accessible={Boolean(label)}
@@ -37,16 +43,31 @@ export function StoredImage({
       aria-label={label}
       style={[styles.container, style]}
     >
+      {settledKey !== imageKey && loadingIndicator}
       {previewKey ? (
-        <ImageLayer imageKey={previewKey} contentFit={layerProps.contentFit} showsFailure />
+        <ImageLayer
+          imageKey={previewKey}
+          contentFit={layerProps.contentFit}
+          showsFailure
+          onLoadEnd={onLoadEnd}
+        />
       ) : null}
-      <ImageLayer imageKey={imageKey} showsFailure={!previewKey} {...layerProps} />
+      <ImageLayer
+        imageKey={imageKey}
+        showsFailure={!previewKey}
+        onLoadEnd={onLoadEnd}
+        {...layerProps}
+      />
     </View>
   );
 }
 
-interface ImageLayerProps extends Omit<StoredImageProps, 'previewKey' | 'label' | 'style'> {
+interface ImageLayerProps extends Omit<
+  StoredImageProps,
+  'previewKey' | 'label' | 'loadingIndicator' | 'style'
+> {
   showsFailure: boolean;
+  onLoadEnd?: () => void;
 }
 
 function ImageLayer({
@@ -55,6 +76,7 @@ function ImageLayer({
   allowDownscaling,
   blurRadius,
   showsFailure,
+  onLoadEnd,
 }: ImageLayerProps): ReactElement | null {
   const isOnline = useIsOnline();
   const isMotionReduced = useReducedMotion();
@@ -78,6 +100,7 @@ function ImageLayer({
       blurRadius={blurRadius}
       transition={isMotionReduced ? 0 : durations.short}
       onLoad={() => setFailedAttemptId(undefined)}
+      onLoadEnd={onLoadEnd}
       onError={() => setFailedAttemptId(attemptId)}
       style={StyleSheet.absoluteFill}
     />

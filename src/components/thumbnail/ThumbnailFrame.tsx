@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  ActivityIndicator,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -8,8 +9,8 @@ import {
 } from 'react-native';
 
 import type { Thumbnail } from '@/api/types';
-import { FrameDecoration, Text, Touchable } from '@/components/ui';
-import { imageArea, imageCard, shadows, spacing } from '@/theme';
+import { FadeIn, FrameDecoration, Text, Touchable } from '@/components/ui';
+import { colors, imageArea, imageCard, shadows, spacing } from '@/theme';
 
 import { FramePlaceholder, type PlaceholderVariant } from './FramePlaceholder';
 import { getThumbnailTitle } from './getThumbnailTitle';
@@ -70,6 +71,11 @@ export function ThumbnailFrame({
             imageKey={thumbnail.imageKey}
             previewKey={thumbnail.previewKey}
             label={getThumbnailTitle(thumbnail)}
+            loadingIndicator={
+              <FadeIn aria-hidden>
+                <ActivityIndicator color={colors.accent} />
+              </FadeIn>
+            }
             style={StyleSheet.absoluteFill}
           />
         )}

@@ -5,6 +5,7 @@ import { colors, radii, shadows, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { MaxFontScaleContext, REDUCED_FONT_SCALE } from './fontScale';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -50,13 +51,15 @@ export function ConfirmDialog({
           {error ? <FieldError message={error} /> : null}
         </ScrollView>
         <View style={styles.actions}>
-          <Button
-            variant={destructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            loading={loading}
-            onPress={onConfirm}
-          />
-          <Button variant="secondary" label={cancelLabel} disabled={loading} onPress={onCancel} />
+          <MaxFontScaleContext value={REDUCED_FONT_SCALE}>
+            <Button
+              variant={destructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              loading={loading}
+              onPress={onConfirm}
+            />
+            <Button variant="secondary" label={cancelLabel} disabled={loading} onPress={onCancel} />
+          </MaxFontScaleContext>
         </View>
       </View>
     </Overlay>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/lib/navigateBack';
 import { sizes, spacing } from '@/theme';
 
-import { useMaxTitleFontScale } from './fontScale';
+import { MaxFontScaleContext, useMaxTitleFontScale } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { UnderlinedTitle } from './UnderlinedTitle';
@@ -49,7 +49,7 @@ export function ScreenHeader({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      <MaxFontScaleContext value={maxFontScale}>{trailing}</MaxFontScaleContext>
     </View>
   );
 }
