@@ -39,20 +39,20 @@ describe('StoredImage', () => {
 
     expect(listUris()).toEqual([`${TEST_API_URL}/images/full.jpg`]);
   });
-});
 
-it('shows its loading indicator until the preview has loaded', () => {
-  renderWithProviders(
-    <StoredImage
-      imageKey="image"
-      previewKey="preview"
-      label="Alps"
-      loadingIndicator={<Text>Loading</Text>}
-    />,
-  );
-  expect(screen.getByText('Loading')).toBeOnTheScreen();
+  it('shows its loading indicator until the preview has loaded', () => {
+    renderWithProviders(
+      <StoredImage
+        imageKey="image"
+        previewKey="preview"
+        label="Alps"
+        loadingIndicator={<Text>Loading</Text>}
+      />,
+    );
+    expect(screen.getByText('Loading')).toBeOnTheScreen();
 
-  fireEvent(screen.UNSAFE_getAllByType(Image)[0]!, 'loadEnd');
+    fireEvent(listImages()[0], 'loadEnd');
 
-  expect(screen.queryByText('Loading')).toBeNull();
+    expect(screen.queryByText('Loading')).toBeNull();
+  });
 });

@@ -45,7 +45,7 @@ export function ImageSlot({
         {isLoading && <ActivityIndicator color={colors.accent} />}
         {!selection && !isLoading && (
           <>
-            <IconCircle name="add" />
+            <IconCircle name="add" diameter={isShortWindow ? 36 : undefined} />
             {!(isLargeText && isShortWindow) && (
               <Text variant="bodySmall" color="textSecondary" align="center">
                 From Photos or your gallery
