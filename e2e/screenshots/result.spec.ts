@@ -85,15 +85,21 @@ test('headline editor', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'headline-error');
 
+  await page.unroute('**/versions');
+  await page.getByRole('button', { name: 'Apply headline' }).click();
+  await expectResult(page);
+  await captureScreen(page, 'headline-applied');
+});
+
+test('headline editor at the edit limit', async ({ page }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/headline/${thumbnail.id}`);
+  await page.getByRole('radio', { name: 'Right' }).click();
   await page.route('**/versions', (route) =>
     route.fulfill({ status: 409, json: { code: 'conflict', message: 'version limit reached' } }),
   );
   await page.getByRole('button', { name: 'Apply headline' }).click();
   await expect(page.getByText(/all of its free edits/)).toBeVisible();
   await captureScreen(page, 'headline-edit-limit');
-
-  await page.unroute('**/versions');
-  await page.getByRole('button', { name: 'Apply headline' }).click();
-  await expectResult(page);
-  await captureScreen(page, 'headline-applied');
 });

@@ -21,7 +21,7 @@ export function createHeadlineSchema(limits: Limits): z.ZodType<HeadlineValues, 
       text: createRequiredTextSchema({
         maxLength: limits.headlineLength,
         keepsLineBreaks: true,
-        blankMessage: 'Type a headline, or choose None above.',
+        blankMessage: 'Type a headline, or choose None below.',
       }),
     }),
   ]);

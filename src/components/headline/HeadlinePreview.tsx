@@ -1,11 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getImageSource } from '@/api/images';
 import type { HeadlinePosition, Thumbnail } from '@/api/types';
-import { ThumbnailFrame } from '@/components/thumbnail';
+import { StoredImage, ThumbnailFrame } from '@/components/thumbnail';
 import { Icon, Text } from '@/components/ui';
 import { isHeadlineChanged, type HeadlineValues } from '@/lib/headline';
 import { countCharacters, normalizeMultilineText } from '@/lib/text';
@@ -37,9 +35,8 @@ export function HeadlinePreview({ thumbnail, control }: HeadlinePreviewProps): R
       <ThumbnailFrame thumbnail={thumbnail} maxHeight={height * FRAME_HEIGHT_FRACTION}>
         {isChanged && (
           <View aria-hidden style={styles.overlay}>
-            <Image
-              source={getImageSource(thumbnail.previewKey)}
-              alt=""
+            <StoredImage
+              imageKey={thumbnail.previewKey}
               blurRadius={BLUR_RADIUS}
               style={StyleSheet.absoluteFill}
             />
@@ -104,7 +101,7 @@ function TextSketch({ position, text, isNarrow }: TextSketchProps): ReactElement
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.track },
+  overlay: { position: 'absolute', inset: 0 },
   sketch: { flex: 1, padding: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   region: {

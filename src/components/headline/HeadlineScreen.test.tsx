@@ -66,7 +66,7 @@ it('asks for text when the headline is blank', async () => {
   await user.clear(field);
   await user.press(screen.getByRole('button', APPLY_BUTTON));
 
-  expect(await screen.findByText('Type a headline, or choose None above.')).toBeOnTheScreen();
+  expect(await screen.findByText('Type a headline, or choose None below.')).toBeOnTheScreen();
 });
 
 it('explains the edit limit and keeps the text', async () => {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useController, useForm, useWatch, type Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
@@ -80,12 +80,16 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
       }
     >
       <HeadlinePreview thumbnail={thumbnail} control={control} />
+      <HeadlineField
+        control={control}
+        maxLength={config.limits.headlineLength}
+        editable={!isRemoving}
+      />
       <Controller
         control={control}
         name="position"
         render={({ field }) => <PositionPicker value={field.value} onChange={field.onChange} />}
       />
-      {!isRemoving && <HeadlineField control={control} maxLength={config.limits.headlineLength} />}
       {discardDialog}
     </Screen>
   );
@@ -94,21 +98,28 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
 interface HeadlineFieldProps {
   control: Control<HeadlineValues>;
   maxLength: number;
+  editable: boolean;
 }
 
-function HeadlineField({ control, maxLength }: HeadlineFieldProps): ReactElement {
+function HeadlineField({ control, maxLength, editable }: HeadlineFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'text' });
   const { ref, value, onChange } = field;
   return (
     <TextField
       ref={ref}
       multiline
+      editable={editable}
+      containerStyle={!editable && styles.disabled}
       label="Headline"
       counter={`${countCharacters(value)}/${maxLength}`}
-      hint="Three to five words read best in a feed. Press return to start a new line."
-      error={fieldState.error?.message ?? getLengthError(value, maxLength)}
+      hint="Three to five words read best. Return adds a line."
+      error={editable ? (fieldState.error?.message ?? getLengthError(value, maxLength)) : undefined}
       value={value}
       onChangeText={onChange}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.4 },
+});
