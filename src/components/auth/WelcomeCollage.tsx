@@ -10,15 +10,15 @@ import { FadeIn } from '@/components/ui';
 
 const DESIGN_WIDTH = 390;
 const DESIGN_HEIGHT = 320;
-/** The window height that the title, the form and the system bars need. */
+/** The window height that the title, the form and the system bars need at normal text size. */
 const RESERVED_HEIGHT = 400;
 const MIN_SCALE = 0.42;
 const MAX_SCALE = 1.1;
 
 /** Three sample thumbnails, scaled so that the form below stays in view on a small phone. */
 export function WelcomeCollage(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const heightScale = Math.max((height - RESERVED_HEIGHT) / DESIGN_HEIGHT, MIN_SCALE);
+  const { width, height, fontScale } = useWindowDimensions();
+  const heightScale = Math.max((height - RESERVED_HEIGHT * fontScale) / DESIGN_HEIGHT, MIN_SCALE);
   const scale = Math.min(width / DESIGN_WIDTH, heightScale, MAX_SCALE);
 
   return (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Element } from '@/api/types';
 import { ElementImage } from '@/components/brand/ElementImage';
@@ -10,6 +10,7 @@ import { spacing } from '@/theme';
 
 const LABEL = 'Use my elements';
 const OPTION_WIDTH = 84;
+const MAX_OPTION_SCALE = 2;
 
 interface ElementPickerProps {
   elements: Element[];
@@ -26,6 +27,8 @@ export function ElementPicker({
   value,
   onChange,
 }: ElementPickerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const optionWidth = OPTION_WIDTH * Math.min(Math.max(fontScale, 1), MAX_OPTION_SCALE);
   const selectedElements = selectElements(elements, value);
   const selectedIds = selectedElements.map(({ id }) => id);
   const [wasTurnedOn, setWasTurnedOn] = useState(false);
@@ -72,7 +75,7 @@ export function ElementPicker({
               aspectRatio={3 / 2}
               checked={selectedIds.includes(element.id)}
               onPress={() => toggleElement(element.id)}
-              style={styles.option}
+              style={{ width: optionWidth }}
             >
               <ElementImage element={element} />
             </ImageOption>
@@ -92,5 +95,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  option: { width: OPTION_WIDTH },
 });

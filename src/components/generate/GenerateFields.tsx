@@ -38,7 +38,7 @@ export function GenerateFields(props: GenerateFieldsProps): ReactElement {
         control={control}
         name="prompt"
         label="What should the picture show?"
-        placeholder="A sunny street, morning coffee…"
+        placeholder="A sunny street, a coffee…"
         maxLength={limits.promptLength}
         emptyCounter="Optional"
       />

@@ -126,18 +126,11 @@ function FailureNotice({ generation, failure, onRetry }: FailureNoticeProps): Re
             quota="generations"
             variant="secondary"
             label="Retry"
-            icon="refresh"
             showCount={false}
             onPress={onRetry}
           />
         ) : (
-          <Button
-            variant="secondary"
-            label="Edit"
-            icon="create-outline"
-            disabled={!isOnline}
-            onPress={openForm}
-          />
+          <Button variant="secondary" label="Edit" disabled={!isOnline} onPress={openForm} />
         )}
       </ButtonRow>
       <QuotaCaption quota="generations" />

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   label: { width: '40%' },
   fullWidthLabel: { width: '100%' },
   count: { minWidth: 60, paddingLeft: spacing.sm },
-  bar: { flex: 1 },
+  // Without a basis, the bar would stay beside a full-width label and have no width.
+  bar: { flexGrow: 1, flexBasis: 48 },
   skeletonLine: { marginVertical: spacing.xs },
 });

@@ -8,7 +8,7 @@ import type { Thumbnail } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
 import { GenerationStatusScreen } from '@/components/generate/GenerationStatusScreen';
 import { getThumbnailTitle, ThumbnailFrame } from '@/components/thumbnail';
-import { Button, ButtonRow, Chip, Screen } from '@/components/ui';
+import { Button, ButtonRow, Chip, Screen, useIsLargeText } from '@/components/ui';
 import { useBrandOptions } from '@/hooks/useBrandOptions';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { useGeneration } from '@/hooks/useGeneration';
@@ -31,6 +31,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
   const navigation = useNavigation<NavigationProp<{ result: { id: string } }, 'result'>>();
   const { height } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const { getPlatformName } = useCatalogNames();
   const { remainingCount } = useQuota('generations');
@@ -86,7 +87,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
             onPress={() => router.push(`/grade?thumbnailId=${thumbnail.id}&start=1`)}
           />
           <Button
-            label={isNarrowWindow ? 'Save' : 'Save to Photos'}
+            label={isNarrowWindow || isLargeText ? 'Save' : 'Save to Photos'}
             aria-label="Save to Photos"
             icon="download-outline"
             loading={isSaving}

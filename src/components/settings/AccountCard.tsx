@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { User } from '@/api/types';
-import { Card, Text } from '@/components/ui';
+import { Card, Text, useIsLargeText } from '@/components/ui';
 import { colors, radii, sizes, spacing } from '@/theme';
 
 export function AccountCard({ user: { email, createdAt } }: { user: User }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card accessible style={styles.card}>
       <View aria-hidden style={styles.avatar}>
@@ -17,7 +18,7 @@ export function AccountCard({ user: { email, createdAt } }: { user: User }): Rea
       <View style={styles.details}>
         <Text
           variant="bodyStrong"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 3 : 1}
           ellipsizeMode="middle"
           adjustsFontSizeToFit
           minimumFontScale={0.75}
