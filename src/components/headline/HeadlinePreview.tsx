@@ -101,7 +101,7 @@ function TextSketch({ position, text, isNarrow }: TextSketchProps): ReactElement
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  overlay: { position: 'absolute', inset: 0 },
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.track },
   sketch: { flex: 1, padding: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   region: {
