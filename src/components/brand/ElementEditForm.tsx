@@ -60,7 +60,7 @@ export function ElementEditForm({ library, element }: ElementEditFormProps): Rea
         <ElementImage element={element} />
       </ThumbnailFrame>
       <FormProvider {...form}>
-        <NameField placeholder="Channel logo" maxLength={limits.nameLength} />
+        <NameField placeholder="Name this element" maxLength={limits.nameLength} />
         <ElementDefaultField library={library} elementId={element.id} />
       </FormProvider>
       {discardDialog}

@@ -78,7 +78,7 @@ export function ElementUploadForm({ library }: { library: BrandLibrary }): React
         onChange={changeImage}
       />
       <FormProvider {...form}>
-        <NameField placeholder="Channel logo" maxLength={limits.nameLength} />
+        <NameField placeholder="Name this element" maxLength={limits.nameLength} />
         <ElementKindField />
         <ElementDefaultField library={library} />
       </FormProvider>
