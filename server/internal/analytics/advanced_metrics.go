@@ -57,13 +57,14 @@ func queryAdvancedMetrics(tx *gorm.DB, userID uuid.UUID, now time.Time) (*Advanc
 		return nil, fmt.Errorf("query win rate: %w", err)
 	}
 	userGrades := tx.Table("grades").Where("grades.user_id = ?", userID).Session(&gorm.Session{})
-	if metrics.Platforms, err = queryGroupAverages(userGrades, "platform"); err != nil {
+	platformTotals := tx.Table("(?) AS totals", selectTotals(userGrades, "platform"))
+	if metrics.Platforms, err = queryGroupAverages(platformTotals, "platform"); err != nil {
 		return nil, fmt.Errorf("query platform averages: %w", err)
 	}
-	// The conditions on user_id and status let PostgreSQL read the styles from the gallery index alone.
-	styledGrades := userGrades.Joins(`JOIN thumbnails ON thumbnails.id = thumbnail_id
-		AND thumbnails.user_id = grades.user_id AND status = 'ready' AND style_id <> ''`)
-	if metrics.Styles, err = queryGroupAverages(styledGrades, "style_id"); err != nil {
+	// Totaling first joins each thumbnail once, and user_id and status let the gallery index alone supply the styles.
+	styleTotals := tx.Table("(?) AS totals", selectTotals(userGrades, "thumbnail_id")).
+		Joins("JOIN thumbnails ON id = thumbnail_id AND user_id = ? AND status = 'ready' AND style_id <> ''", userID)
+	if metrics.Styles, err = queryGroupAverages(styleTotals, "style_id"); err != nil {
 		return nil, fmt.Errorf("query style averages: %w", err)
 	}
 	if metrics.MonthlyActivity, err = queryMonthlyActivity(tx, userID, now); err != nil {
@@ -85,10 +86,16 @@ func queryWinRate(tx *gorm.DB, userID uuid.UUID) (winRate float64, gradedThumbna
 	return winRate, gradedThumbnailCount, err
 }
 
-func queryGroupAverages(grades *gorm.DB, groupColumn string) ([]GroupAverage, error) {
+func selectTotals(grades *gorm.DB, groupColumn string) *gorm.DB {
+	return grades.Select(groupColumn + ", sum(overall)::int AS score_sum, count(*)::int AS score_count").Group(groupColumn)
+}
+
+// queryGroupAverages reads rows that have the columns of selectTotals.
+func queryGroupAverages(totals *gorm.DB, groupColumn string) ([]GroupAverage, error) {
+	const average = "sum(score_sum)::numeric / sum(score_count)"
 	var averages []GroupAverage
-	err := grades.Select(groupColumn + " AS id, round(avg(overall))::int AS average, count(*) AS grade_count").
-		Group(groupColumn).Order("avg(overall) DESC, " + groupColumn).Scan(&averages).Error
+	err := totals.Select(groupColumn + " AS id, round(" + average + ")::int AS average, sum(score_count) AS grade_count").
+		Group(groupColumn).Order(average + " DESC, " + groupColumn).Scan(&averages).Error
 	return averages, err
 }
 
