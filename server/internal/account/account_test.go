@@ -158,7 +158,7 @@ func TestSigningUpAgainDuringTheErasureCreatesASeparateAccount(t *testing.T) {
 	assert.EqualValues(t, plan.Starter, actual.Plan)
 }
 
-// delayedStore holds writes until released, and ignores single deletions as if the worker then crashed.
+// delayedStore holds writes until released, and ignores deletions as if the worker then crashed.
 type delayedStore struct {
 	imagestore.Store
 	isWriting atomic.Bool
@@ -172,6 +172,8 @@ func (s *delayedStore) Put(ctx context.Context, key string, data []byte) error {
 }
 
 func (s *delayedStore) Delete(context.Context, string) error { return nil }
+
+func (s *delayedStore) DeletePrefix(context.Context, string) error { return nil }
 
 func TestErasureRemovesFilesThatARunningJobWritesLater(t *testing.T) {
 	t.Parallel()
