@@ -16,6 +16,7 @@ import {
   sendAIRequest,
   type SendAIRequest,
 } from '@/services/aiRequest';
+import { incrementCachedUsage, recordInitialUsage } from '@/services/cachedUsage';
 
 import { useJobEvents } from './useJobEvents';
 
@@ -58,7 +59,11 @@ export function useAIRequest<Body, Result>({
     mutationKey: [quota],
     mutationFn: ({ body, idempotencyKey }: Attempt<Body>) =>
       sendAIRequest(send, body, idempotencyKey),
-    onSuccess: (_result, { idempotencyKey }) => releaseIdempotencyKey(idempotencyKey),
+    onMutate: ({ idempotencyKey }) => recordInitialUsage(idempotencyKey),
+    onSuccess: (_result, { idempotencyKey }) => {
+      incrementCachedUsage(quota, idempotencyKey);
+      releaseIdempotencyKey(idempotencyKey);
+    },
     onSettled: refreshAffectedQueries,
   });
   const { variables: attempt, error } = mutation;
