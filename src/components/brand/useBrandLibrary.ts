@@ -18,7 +18,7 @@ interface BrandLibraryState {
   library?: BrandLibrary;
   pendingQuery: ReturnType<typeof combinePendingQueries>;
   /** The merged state of a refetch of every part. */
-  refreshQuery: { isRefetchError: boolean; isFetching: boolean; refetch: () => Promise<unknown> };
+  refreshQuery: { isRefetchError: boolean; isRefetching: boolean; refetch: () => Promise<unknown> };
 }
 
 export function useBrandLibrary(): BrandLibraryState {
@@ -42,7 +42,7 @@ export function useBrandLibrary(): BrandLibraryState {
     pendingQuery: combinePendingQueries(queries),
     refreshQuery: {
       isRefetchError: queries.some((query) => query.isRefetchError),
-      isFetching: queries.some((query) => query.isFetching),
+      isRefetching: queries.some((query) => query.isRefetching),
       refetch: () => Promise.all(queries.map((query) => query.refetch())),
     },
   };

@@ -9,8 +9,15 @@ import { UsageCard, UsageSkeleton } from './UsageCard';
 
 /** The usage and the recent thumbnails. One card reports an unreachable server for both. */
 export function HomeSummary(): ReactElement {
-  const { data: usage, error, isPaused, isFetching, isRefetchError } = useUsage();
-  const query = { error, isPaused, isFetching, isRefetchError, refetch: refetchActiveQueries };
+  const { data: usage, error, isPaused, isFetching, isRefetching, isRefetchError } = useUsage();
+  const query = {
+    error,
+    isPaused,
+    isFetching,
+    isRefetching,
+    isRefetchError,
+    refetch: refetchActiveQueries,
+  };
   const isUnavailable = !usage && (isPaused || error !== null);
 
   return (

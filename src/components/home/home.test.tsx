@@ -122,3 +122,40 @@ describe('a failure notice', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeDisabled();
   });
 });
+
+describe('while the server does not answer a refresh', () => {
+  const SLOW_REFRESH_MESSAGE = "Still connecting. Showing what's saved.";
+
+  async function waitForRefresh(durationMs: number) {
+    const { api } = await openHome();
+    await screen.findByLabelText('Generations: 0 of 2 used');
+    api.setRoutes({ 'GET /usage': neverRespond });
+    await act(async () => {
+      void refreshAccount();
+      await jest.advanceTimersByTimeAsync(0);
+    });
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    return api;
+  }
+
+  it('shows no notice at first', async () => {
+    await waitForRefresh(3_000);
+
+    expect(screen.queryByText(SLOW_REFRESH_MESSAGE)).toBeNull();
+  });
+
+  it('says that it shows saved data before the request times out', async () => {
+    await waitForRefresh(4_000);
+
+    expect(screen.getByText(SLOW_REFRESH_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('removes the notice when the answer arrives', async () => {
+    const api = await waitForRefresh(4_000);
+    api.setRoutes({ 'GET /usage': buildUsage() });
+
+    await act(refreshAccount);
+
+    await waitFor(() => expect(screen.queryByText(SLOW_REFRESH_MESSAGE)).toBeNull());
+  });
+});
