@@ -21,6 +21,20 @@ test('signing out ends the session on the phone and on the server', async ({ pag
   await expect.poll(async () => (await account.api.GET('/me')).response.status).toBe(401);
 });
 
+test('an offline sign-out reaches the server after a restart', async ({ page }) => {
+  const account = await signUp(page);
+  await page.goto('/');
+  await expectHome(page);
+  await page.context().setOffline(true);
+  await signOut(page);
+  await page.goto('about:blank');
+
+  await page.context().setOffline(false);
+  await page.goto('/');
+
+  await expect.poll(async () => (await account.api.GET('/me')).response.status).toBe(401);
+});
+
 test('deleting the account ends its session', async ({ page }) => {
   const account = await signUp(page);
 

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { getSessionToken } from '@/api/session';
 import { Chip } from '@/components/ui';
 import { useDevice } from '@/device';
 import { signOut, startSession } from '@/services/session';
@@ -20,7 +19,7 @@ export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactEle
   const login = useMutation({
     mutationFn: async (email: string) => {
       const token = await createTestSession(email);
-      if (getSessionToken() !== null) await signOut();
+      await signOut(device);
       await startSession(device, token);
     },
     onSuccess: onSignedIn,

@@ -1,4 +1,5 @@
-import { requestApi } from './client';
+import { getAuthHeaders, requestApi, sendWithTimeout } from './client';
+import { parseErrorResponse } from './errors';
 import type { Session, SocialAuthorization } from './types';
 
 interface SocialCredential {
@@ -27,9 +28,15 @@ export function completeSocialSignIn(credential: SocialCredential): Promise<Sess
   return requestApi((api) => api.POST('/auth/social', { body: credential }));
 }
 
-/** Takes the session's `headers`, because the device may already have dropped its token. */
-export async function revokeSession(headers: Record<string, string>): Promise<void> {
-  await requestApi((api) => api.DELETE('/auth/session', { headers }));
+/** Ends the session of `token`. A 401 means that it has ended, and leaves the current session alone. */
+export async function revokeSession(token: string): Promise<void> {
+  const headers = getAuthHeaders(token);
+  const { error, response } = await sendWithTimeout((api) =>
+    api.DELETE('/auth/session', { headers }),
+  );
+  if (!response.ok && error?.code !== 'unauthorized') {
+    throw parseErrorResponse(response.status, error);
+  }
 }
 
 export async function requestAccountDeletion(): Promise<void> {

@@ -36,8 +36,7 @@ export function getWebSocketUrl(path: string): string {
   return getApiUrl(path).replace(/^http/, 'ws');
 }
 
-export function getAuthHeaders(): Record<string, string> {
-  const token = getSessionToken();
+export function getAuthHeaders(token = getSessionToken()): Record<string, string> {
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
@@ -68,9 +67,10 @@ export async function requestApi<Result extends ApiResult>(
   return data;
 }
 
-async function sendWithTimeout<Result>(
+/** Sends one request and returns its result for any status. Throws ApiError without a response. */
+export async function sendWithTimeout<Result>(
   send: (api: ApiClient) => Promise<Result>,
-  { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions,
+  { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
 ): Promise<Result> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), timeoutMs);

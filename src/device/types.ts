@@ -66,6 +66,9 @@ export interface Device {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** Returns the tokens that were signed out on this device but not yet revoked on the server. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 
   /**
    * Returns an image of at most `maxDimension` pixels a side, or null if the user cancels. Photographs become JPEG;

@@ -3,7 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { usageQuery } from '@/api/account';
 import { queryClient } from '@/api/queryClient';
 import { endSession, getSessionToken } from '@/api/session';
-import { createFakeDevice, failWithNetworkError, setOnline, stubApi } from '@/test';
+import type { Device } from '@/device';
+import {
+  createFakeDevice,
+  errorResponse,
+  failWithNetworkError,
+  setOnline,
+  stubApi,
+  type ApiStub,
+} from '@/test';
 
 import { restoreSession, signOut, startSession } from './session';
 
@@ -47,23 +55,74 @@ describe('startSession', () => {
   });
 });
 
-it('signs out when the server is unreachable', async () => {
-  stubApi({ 'DELETE /auth/session': failWithNetworkError });
+describe('signOut', () => {
+  const REVOKE_ROUTE = 'DELETE /auth/session';
 
-  await signOut();
+  function listRevokedTokens(api: ApiStub) {
+    return api.getRequests(REVOKE_ROUTE).map(({ headers }) => headers.get('Authorization'));
+  }
 
-  expect(getSessionToken()).toBeNull();
-});
+  async function signOutWithoutServer() {
+    const device = createFakeDevice();
+    stubApi({ [REVOKE_ROUTE]: failWithNetworkError });
+    await signOut(device);
+    await jest.advanceTimersByTimeAsync(0);
+    return device;
+  }
 
-it('revokes the session on reconnect after an offline sign-out', async () => {
-  const api = stubApi({ 'DELETE /auth/session': null });
-  setOnline(false);
-  await signOut();
-  expect(api.getRequests('DELETE /auth/session')).toEqual([]);
+  async function restartApp(device: Device) {
+    await restoreSession(device);
+    await jest.advanceTimersByTimeAsync(0);
+  }
 
-  setOnline(true);
-  await jest.advanceTimersByTimeAsync(0);
+  it('ends the session when the server is unreachable', async () => {
+    await signOutWithoutServer();
 
-  const [request] = api.getRequests('DELETE /auth/session');
-  expect(request?.headers.get('Authorization')).toBe('Bearer test-token');
+    expect(getSessionToken()).toBeNull();
+  });
+
+  it('revokes the session on reconnect', async () => {
+    const api = stubApi({ [REVOKE_ROUTE]: null });
+    setOnline(false);
+    await signOut(createFakeDevice());
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listRevokedTokens(api)).toEqual([]);
+
+    setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listRevokedTokens(api)).toEqual(['Bearer test-token']);
+  });
+
+  it('revokes the session after a restart', async () => {
+    const device = await signOutWithoutServer();
+    const api = stubApi({ [REVOKE_ROUTE]: null });
+
+    await restartApp(device);
+
+    expect(listRevokedTokens(api)).toEqual(['Bearer test-token']);
+  });
+
+  it.each([
+    ['revoked', null],
+    ['already expired', errorResponse(401, 'unauthorized')],
+  ])('forgets a token that is %s', async (_state, reply) => {
+    const device = await signOutWithoutServer();
+    const api = stubApi({ [REVOKE_ROUTE]: reply });
+
+    await restartApp(device);
+    await restartApp(device);
+
+    expect(listRevokedTokens(api)).toHaveLength(1);
+  });
+
+  it("keeps the next account's session when the signed-out token is rejected", async () => {
+    const device = await signOutWithoutServer();
+    await startSession(device, 'next-token');
+    stubApi({ [REVOKE_ROUTE]: errorResponse(401, 'unauthorized') });
+
+    await restartApp(device);
+
+    expect(getSessionToken()).toBe('next-token');
+  });
 });

@@ -1,14 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { requestAccountDeletion, revokeSession } from '@/api/auth';
-import { getAuthHeaders } from '@/api/client';
-import { waitUntilOnline } from '@/api/network';
+import { requestAccountDeletion } from '@/api/auth';
 import { clearQueryCache, startQueryPersistence } from '@/api/queryPersistence';
-import { endSession, setSessionToken } from '@/api/session';
+import { endSession, getSessionToken, setSessionToken } from '@/api/session';
 import type { Device } from '@/device';
+
+import { queueRevocation, sendQueuedRevocations } from './sessionRevocation';
 
 /** Resumes the stored session and its cached data without a request, so that it works offline. */
 export async function restoreSession(device: Device): Promise<void> {
+  void sendQueuedRevocations(device);
   const token = await device.readToken();
   if (token === null) return;
   await startQueryPersistence();
@@ -17,6 +18,7 @@ export async function restoreSession(device: Device): Promise<void> {
 
 /** Stores a new session. The device is cleared first, so its data always belongs to its token. */
 export async function startSession(device: Device, token: string): Promise<void> {
+  void sendQueuedRevocations(device);
   await clearAccountData(device);
   await device.writeToken(token);
   await startQueryPersistence();
@@ -24,12 +26,10 @@ export async function startSession(device: Device, token: string): Promise<void>
 }
 
 /** Ends the session on this device at once, and on the server once the device is online. */
-export async function signOut(): Promise<void> {
-  const headers = getAuthHeaders();
-  waitUntilOnline()
-    .then(() => revokeSession(headers))
-    .catch(() => undefined);
-  await endSession();
+export async function signOut(device: Device): Promise<void> {
+  const token = getSessionToken();
+  if (token === null) return;
+  await Promise.all([queueRevocation(device, token), endSession()]);
 }
 
 /** Erases the account on the server, then ends the session on this device. */

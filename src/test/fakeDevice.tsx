@@ -17,6 +17,7 @@ function FakeDatePicker({ label, value, onSelect }: DatePickerProps) {
 /** Returns a Device whose methods are Jest mocks that succeed, except `uploadFile`, which a test must script. */
 export function createFakeDevice(overrides: Partial<Device> = {}) {
   let storedToken: string | null = null;
+  let signedOutTokens: string[] = [];
   const device: Device = {
     readToken: jest.fn(async () => storedToken),
     writeToken: jest.fn(async (token) => {
@@ -24,6 +25,10 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     }),
     deleteToken: jest.fn(async () => {
       storedToken = null;
+    }),
+    readSignedOutTokens: jest.fn(async () => signedOutTokens),
+    writeSignedOutTokens: jest.fn(async (tokens) => {
+      signedOutTokens = tokens;
     }),
     pickImage: jest.fn(async () => PICKED_IMAGE),
     uploadFile: jest.fn(async ({ url }) => {

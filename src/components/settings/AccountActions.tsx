@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import { Card, ConfirmDialog, Divider, ListRow, SectionHeader, showToast } from '@/components/ui';
+import { useDevice } from '@/device';
 import { deleteAccount, signOut } from '@/services/session';
 import { spacing } from '@/theme';
 
@@ -26,6 +27,7 @@ export function AccountActions(): ReactElement {
 }
 
 function SignOutRow(): ReactElement {
+  const device = useDevice();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -37,7 +39,7 @@ function SignOutRow(): ReactElement {
         title="Sign out?"
         message={isOnline ? SIGN_OUT_MESSAGE : `${OFFLINE_WARNING} ${SIGN_OUT_MESSAGE}`}
         confirmLabel="Sign out"
-        onConfirm={signOut}
+        onConfirm={() => signOut(device)}
         onCancel={() => setIsConfirming(false)}
       />
     </>

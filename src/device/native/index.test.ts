@@ -31,6 +31,17 @@ describe('token storage', () => {
     await expect(nativeDevice.readToken()).resolves.toBeNull();
   });
 
+  it('keeps the signed-out tokens when the token is deleted', async () => {
+    await nativeDevice.writeSignedOutTokens(['first-token', 'second-token']);
+
+    await nativeDevice.deleteToken();
+
+    await expect(nativeDevice.readSignedOutTokens()).resolves.toEqual([
+      'first-token',
+      'second-token',
+    ]);
+  });
+
   it('excludes the token from backups', async () => {
     await nativeDevice.writeToken('token');
 

@@ -10,6 +10,7 @@ import { captureView, shareFile } from './sharing';
 import { downloadFile, uploadFile } from './transfer';
 
 const TOKEN_KEY = 'sessionToken';
+const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens';
 
 // Keeps the token out of backups, and readable when iOS prewarms the app on a locked phone.
 const TOKEN_OPTIONS: SecureStore.SecureStoreOptions = {
@@ -30,6 +31,10 @@ export const nativeDevice: Device = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY, TOKEN_OPTIONS),
   writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, TOKEN_OPTIONS),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, TOKEN_OPTIONS),
+  readSignedOutTokens: async () =>
+    JSON.parse((await SecureStore.getItemAsync(SIGNED_OUT_TOKENS_KEY, TOKEN_OPTIONS)) ?? '[]'),
+  writeSignedOutTokens: (tokens) =>
+    SecureStore.setItemAsync(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens), TOKEN_OPTIONS),
   pickImage,
   uploadFile,
   downloadFile,
