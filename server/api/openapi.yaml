@@ -267,6 +267,19 @@ paths:
           description: The new thumbnail.
           content: { application/json: { schema: { $ref: '#/components/schemas/Thumbnail' } } }
         default: { $ref: '#/components/responses/Error' }
+  /thumbnails/{id}/versions/preview:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: previewThumbnailVersion
+      summary: Returns the image that creating this version would give, at screen size. Stores nothing and counts as no edit.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VersionRequest' } } }
+      responses:
+        '200':
+          description: The preview.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VersionPreview' } } }
+        default: { $ref: '#/components/responses/Error' }
   /images:
     post:
       operationId: uploadImage
@@ -416,6 +429,20 @@ paths:
       summary: Deletes a style profile. Needs Pro.
       responses:
         '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /headline-sample:
+    get:
+      operationId: getHeadlineSample
+      summary: Draws a fixed headline as a style profile with these colors and fonts would, on any plan.
+      parameters:
+        - { name: colors, in: query, explode: false, schema: { type: array, items: { $ref: '#/components/schemas/HexColor' } } }
+        - { name: fonts, in: query, explode: false, schema: { type: array, items: { $ref: '#/components/schemas/FontId' } } }
+      responses:
+        '200':
+          description: A YouTube thumbnail that is transparent apart from its headline.
+          headers:
+            Cache-Control: { required: true, schema: { type: string } }
+          content: { image/png: { schema: { type: string, format: binary } } }
         default: { $ref: '#/components/responses/Error' }
   /elements:
     get:
@@ -601,6 +628,7 @@ components:
       x-go-type: string
       enum: [rule-of-thirds, centered, close-up, wide-scene, split-screen, minimal]
     HeadlinePosition: { type: string, x-go-type: string, enum: [left, right, top, bottom] }
+    HexColor: { type: string, pattern: '^#[0-9A-Fa-f]{6}$' }
     ThumbnailSource: { type: string, enum: [generated, uploaded] }
     ElementKind: { type: string, enum: [logo, overlay, motif] }
     Criterion:
@@ -796,6 +824,10 @@ components:
           $ref: '#/components/schemas/StyleId'
         platform: { $ref: '#/components/schemas/PlatformId' }
         prompt: { type: string }
+        headline:
+          type: string
+          description: Drawn in place of the title, and never shortened. Line breaks are kept. An empty string draws none.
+        headlinePosition: { $ref: '#/components/schemas/HeadlinePosition' }
         profileId: { type: string, format: uuid, description: 'Needs Pro. `styleId` is required without it.' }
         elementIds:
           type: array
@@ -818,6 +850,12 @@ components:
       properties:
         headline: { type: string, description: Line breaks are kept. An empty string removes the headline. }
         headlinePosition: { $ref: '#/components/schemas/HeadlinePosition' }
+    VersionPreview:
+      type: object
+      required: [image, headlineOmitted]
+      properties:
+        image: { type: string, format: byte, description: A JPEG that fits in 1024×768 px. }
+        headlineOmitted: { type: boolean, description: 'No bundled font covers the headline, so none is drawn.' }
     Thumbnail:
       type: object
       required:
@@ -1040,7 +1078,7 @@ components:
       required: [name, colors, fonts, mood, composition]
       properties:
         name: { type: string }
-        colors: { type: array, items: { type: string, pattern: '^#[0-9A-Fa-f]{6}$' } }
+        colors: { type: array, items: { $ref: '#/components/schemas/HexColor' } }
         fonts:
           type: array
           description: The first draws the headline; the second, its last line.

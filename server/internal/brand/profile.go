@@ -10,6 +10,7 @@ import (
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/database"
+	"thumbstamp/server/internal/ratelimit"
 )
 
 // ProfileSettings are the fields of a profile that its owner edits. The HTTP contract restricts their values to
@@ -84,16 +85,24 @@ func (s *Service) DeleteProfile(ctx context.Context, userID, id uuid.UUID) error
 	})
 }
 
+// RenderHeadlineSample returns a transparent PNG of a headline in a profile's colors and fonts. Any plan can call it.
+func (s *Service) RenderHeadlineSample(ctx context.Context, userID uuid.UUID, colors, fontIDs []string) ([]byte, error) {
+	if err := validateCounts(colors, fontIDs); err != nil {
+		return nil, err
+	}
+	if err := s.Limiter.Consume(ctx, ratelimit.PreviewsPerUser, userID.String()); err != nil {
+		return nil, err
+	}
+	return s.Renderer.RenderHeadlineSample(ctx, colors, fontIDs)
+}
+
 func normalizeSettings(settings ProfileSettings) (ProfileSettings, error) {
 	name, err := nameRule.Normalize(settings.Name)
 	if err != nil {
 		return ProfileSettings{}, err
 	}
-	if count := len(settings.Colors); count > MaxProfileColors {
-		return ProfileSettings{}, apperror.NewInvalidField("colors", "count %d exceeds limit %d", count, MaxProfileColors)
-	}
-	if count := len(settings.Fonts); count > MaxProfileFonts {
-		return ProfileSettings{}, apperror.NewInvalidField("fonts", "count %d exceeds limit %d", count, MaxProfileFonts)
+	if err := validateCounts(settings.Colors, settings.Fonts); err != nil {
+		return ProfileSettings{}, err
 	}
 	colors := make([]string, len(settings.Colors))
 	for index, color := range settings.Colors {
@@ -101,4 +110,14 @@ func normalizeSettings(settings ProfileSettings) (ProfileSettings, error) {
 	}
 	settings.Name, settings.Colors = name, colors
 	return settings, nil
+}
+
+func validateCounts(colors, fontIDs []string) error {
+	if len(colors) > MaxProfileColors {
+		return apperror.NewInvalidField("colors", "count %d exceeds limit %d", len(colors), MaxProfileColors)
+	}
+	if len(fontIDs) > MaxProfileFonts {
+		return apperror.NewInvalidField("fonts", "count %d exceeds limit %d", len(fontIDs), MaxProfileFonts)
+	}
+	return nil
 }

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"strconv"
@@ -9,6 +10,9 @@ import (
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/brand"
 )
+
+// sampleCacheControl expires a headline sample after a week, since a release can change the renderer.
+const sampleCacheControl = "private, max-age=604800"
 
 func (h *handler) ListProfiles(ctx context.Context, _ api.ListProfilesRequestObject) (api.ListProfilesResponseObject, error) {
 	profiles, err := h.Brand.ListProfiles(ctx, getUser(ctx).ID)
@@ -32,6 +36,14 @@ func (h *handler) UpdateProfile(ctx context.Context, request api.UpdateProfileRe
 
 func (h *handler) DeleteProfile(ctx context.Context, request api.DeleteProfileRequestObject) (api.DeleteProfileResponseObject, error) {
 	return api.DeleteProfile204Response{}, h.Brand.DeleteProfile(ctx, getUser(ctx).ID, request.ID)
+}
+
+func (h *handler) GetHeadlineSample(ctx context.Context, request api.GetHeadlineSampleRequestObject) (api.GetHeadlineSampleResponseObject, error) {
+	sample, err := h.Brand.RenderHeadlineSample(ctx, getUser(ctx).ID, dereference(request.Params.Colors), dereference(request.Params.Fonts))
+	return api.GetHeadlineSample200ImagePngResponse{
+		Body: bytes.NewReader(sample), ContentLength: int64(len(sample)),
+		Headers: api.GetHeadlineSample200ResponseHeaders{CacheControl: sampleCacheControl},
+	}, err
 }
 
 func (h *handler) ListElements(ctx context.Context, _ api.ListElementsRequestObject) (api.ListElementsResponseObject, error) {

@@ -14,6 +14,7 @@ func (h *handler) GenerateThumbnail(ctx context.Context, request api.GenerateThu
 	body := request.Body
 	generated, err := h.Thumbnails.Generate(ctx, getUser(ctx).ID, dereference(request.Params.IdempotencyKey), thumbnail.GenerateRequest{
 		Title: body.Title, Prompt: dereference(body.Prompt), Platform: body.Platform,
+		Headline: body.Headline, HeadlinePosition: dereference(body.HeadlinePosition),
 		StyleID: dereference(body.StyleID), ProfileID: body.ProfileID, ElementIDs: body.ElementIds,
 	})
 	return api.GenerateThumbnail201JSONResponse(convertThumbnail(generated)), err
@@ -39,8 +40,15 @@ func (h *handler) ListUnfinishedGenerations(ctx context.Context, _ api.ListUnfin
 }
 
 func (h *handler) CreateThumbnailVersion(ctx context.Context, request api.CreateThumbnailVersionRequestObject) (api.CreateThumbnailVersionResponseObject, error) {
-	version, err := h.Thumbnails.CreateVersion(ctx, getUser(ctx), request.ID, thumbnail.VersionRequest{
-		Headline: request.Body.Headline, Position: dereference(request.Body.HeadlinePosition),
-	})
+	version, err := h.Thumbnails.CreateVersion(ctx, getUser(ctx), request.ID, convertVersionRequest(*request.Body))
 	return api.CreateThumbnailVersion201JSONResponse(convertThumbnail(version)), err
+}
+
+func (h *handler) PreviewThumbnailVersion(ctx context.Context, request api.PreviewThumbnailVersionRequestObject) (api.PreviewThumbnailVersionResponseObject, error) {
+	preview, err := h.Thumbnails.PreviewVersion(ctx, getUser(ctx), request.ID, convertVersionRequest(*request.Body))
+	return api.PreviewThumbnailVersion200JSONResponse{Image: preview.Image, HeadlineOmitted: preview.HeadlineOmitted}, err
+}
+
+func convertVersionRequest(body api.VersionRequest) thumbnail.VersionRequest {
+	return thumbnail.VersionRequest{Headline: body.Headline, Position: dereference(body.HeadlinePosition)}
 }

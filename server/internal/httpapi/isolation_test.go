@@ -67,7 +67,8 @@ func TestAnotherUsersIDInAPathIsNotFound(t *testing.T) {
 	server := apitest.Start(t)
 	resourceIDs, other := createResources(server.CreateUser(plan.Pro)), server.CreateUser(plan.Pro)
 	bodies := map[string]any{
-		"createThumbnailVersion": api.VersionRequest{}, "updateProfile": apitest.NewProfileInput(), "updateElement": api.UpdateElementJSONBody{},
+		"createThumbnailVersion": api.VersionRequest{}, "previewThumbnailVersion": api.VersionRequest{},
+		"updateProfile": apitest.NewProfileInput(), "updateElement": api.UpdateElementJSONBody{},
 	}
 
 	for _, operation := range listOperations(t) {

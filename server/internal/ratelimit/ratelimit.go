@@ -34,6 +34,7 @@ var (
 	AIRequestsPerUser      = Limit{"ai_requests_per_user", 30, time.Minute}
 	RefusalsPerUser        = Limit{"refused_ai_requests_per_user", 30, day}
 	UploadsPerUser         = Limit{"uploads_per_user", 300, day}
+	PreviewsPerUser        = Limit{"previews_per_user", 120, time.Minute}
 	BillingRequestsPerUser = Limit{"billing_requests_per_user", 120, time.Minute}
 )
 
@@ -78,7 +79,7 @@ func (l *Limiter) Check(ctx context.Context, limit Limit, subject string) error 
 func (l *Limiter) DeleteUserKeys(ctx context.Context, userID, email string) error {
 	subjects := map[Limit]string{
 		CodesPerEmail: email, AIRequestsPerUser: userID, RefusalsPerUser: userID, UploadsPerUser: userID,
-		BillingRequestsPerUser: userID,
+		PreviewsPerUser: userID, BillingRequestsPerUser: userID,
 	}
 	for limit, subject := range subjects {
 		if err := l.limiter.Reset(ctx, l.buildKey(limit, subject)); err != nil {

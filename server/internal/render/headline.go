@@ -97,18 +97,23 @@ func (h headline) createShadow(masks ...*image.Alpha) *image.Alpha {
 
 func (h headline) draw(canvas raster.Canvas) {
 	colors, isOutlined := h.ensureContrast(canvas)
-	// A shadow directly behind dark text would lower its contrast.
-	if h.shadow != nil && (isOutlined || isLight(colors.text)) {
-		canvas.DrawMask(h.shadow, shadowColor)
-	}
-	if isOutlined {
-		canvas.DrawMask(h.Outline, colors.outline)
-	}
-	canvas.DrawMask(h.Text, colors.text)
-	canvas.DrawMask(h.Accent, colors.accent)
+	h.drawMasks(colors, isOutlined, canvas.DrawMask)
 	for _, emoji := range h.Emoji {
 		canvas.DrawImage(emoji)
 	}
+}
+
+// drawMasks calls drawMask for the shadow, the outline and the glyphs, from back to front.
+func (h headline) drawMasks(colors palette, isOutlined bool, drawMask func(mask *image.Alpha, fill color.NRGBA)) {
+	// A shadow directly behind dark text would lower its contrast.
+	if h.shadow != nil && (isOutlined || isLight(colors.text)) {
+		drawMask(h.shadow, shadowColor)
+	}
+	if isOutlined {
+		drawMask(h.Outline, colors.outline)
+	}
+	drawMask(h.Text, colors.text)
+	drawMask(h.Accent, colors.accent)
 }
 
 // ensureContrast returns colors that reach minContrast, by the least visible remedy that works: a soft scrim, which

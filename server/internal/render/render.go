@@ -2,8 +2,12 @@
 package render
 
 import (
+	"bytes"
+	"fmt"
 	"image"
+	"image/png"
 
+	"github.com/disintegration/imaging"
 	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
 
@@ -24,10 +28,14 @@ const (
 	maxDecodeMemory    = 768 << 20
 )
 
-// Renderer runs image work with bounded concurrency and memory. Uploads have their own limits, so that a burst of
-// them cannot delay a generation.
+// maxScreenSize is the pixel size of an image that spans a phone's width.
+var maxScreenSize = image.Pt(1024, 768)
+
+// Renderer runs image work with bounded concurrency and memory. Uploads and screen previews have their own slots, so
+// that a generation never queues behind a burst of them.
 type Renderer struct {
 	renderSlots  *semaphore.Weighted
+	screenSlots  *semaphore.Weighted
 	uploadSlots  *semaphore.Weighted
 	decodeMemory *semaphore.Weighted
 }
@@ -42,10 +50,11 @@ type Result struct {
 	HeadlineOmitted bool
 }
 
-// New returns a Renderer that runs at most concurrency renders, and as many uploads, at a time.
+// New returns a Renderer that runs at most concurrency renders at a time, and at most as many of each other kind.
 func New(concurrency int) *Renderer {
 	return &Renderer{
 		renderSlots:  semaphore.NewWeighted(int64(concurrency)),
+		screenSlots:  semaphore.NewWeighted(int64(concurrency)),
 		uploadSlots:  semaphore.NewWeighted(int64(min(concurrency, maxConcurrentUploads))),
 		decodeMemory: semaphore.NewWeighted(decodeMemoryBudget),
 	}
@@ -59,12 +68,17 @@ func encodeWithPreview(canvas raster.Canvas) (Result, error) {
 		return err
 	})
 	group.Go(func() (err error) {
-		previewSize := raster.FitSize(canvas.Rect.Size(), image.Pt(previewLongSide, previewLongSide))
-		result.Preview, err = canvas.Fill(previewSize).EncodeJPEG(previewQuality)
+		result.Preview, err = canvas.Fit(image.Pt(previewLongSide, previewLongSide)).EncodeJPEG(previewQuality)
 		return err
 	})
 	err := group.Wait()
 	return result, err
+}
+
+func encodeForScreen(canvas raster.Canvas) (Result, error) {
+	reduced := canvas.Fit(maxScreenSize)
+	file, err := reduced.EncodeJPEG(previewQuality)
+	return Result{Image: file, Width: reduced.Rect.Dx(), Height: reduced.Rect.Dy()}, err
 }
 
 // encodeWithinLimit lowers the quality until the file is under maxImageBytes, which only noise-like images need.
@@ -75,4 +89,13 @@ func encodeWithinLimit(canvas raster.Canvas) ([]byte, error) {
 			return file, err
 		}
 	}
+}
+
+// encodePNG writes 8 bits a channel, whatever the layout of pixels.
+func encodePNG(pixels image.Image) ([]byte, error) {
+	var encoded bytes.Buffer
+	if err := png.Encode(&encoded, imaging.Clone(pixels)); err != nil {
+		return nil, fmt.Errorf("encode PNG: %w", err)
+	}
+	return encoded.Bytes(), nil
 }

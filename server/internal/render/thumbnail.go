@@ -9,6 +9,7 @@ import (
 	"image"
 
 	"golang.org/x/sync/errgroup"
+	"golang.org/x/sync/semaphore"
 
 	"thumbstamp/server/internal/catalog"
 	"thumbstamp/server/internal/render/imagefile"
@@ -49,6 +50,18 @@ type Element struct {
 
 // RenderThumbnail crops the background to the platform's size and draws the headline, elements and watermark on it.
 func (r *Renderer) RenderThumbnail(ctx context.Context, request Request) (Result, error) {
+	return renderInSlot(ctx, r.renderSlots, request, encodeWithPreview)
+}
+
+// RenderForScreen returns the picture of RenderThumbnail, reduced to a phone's screen and without a preview.
+func (r *Renderer) RenderForScreen(ctx context.Context, request Request) (Result, error) {
+	return renderInSlot(ctx, r.screenSlots, request, encodeForScreen)
+}
+
+// encodeFunc turns a finished canvas into files.
+type encodeFunc func(raster.Canvas) (Result, error)
+
+func renderInSlot(ctx context.Context, slots *semaphore.Weighted, request Request, encode encodeFunc) (Result, error) {
 	platform, found := catalog.FindPlatform(request.PlatformID)
 	if !found {
 		return Result{}, fmt.Errorf("render thumbnail: unknown platform ID %q", request.PlatformID)
@@ -58,19 +71,19 @@ func (r *Renderer) RenderThumbnail(ctx context.Context, request Request) (Result
 		return Result{}, fmt.Errorf("render thumbnail: unknown headline position %q", request.HeadlinePosition)
 	}
 
-	if err := r.renderSlots.Acquire(ctx, 1); err != nil {
+	if err := slots.Acquire(ctx, 1); err != nil {
 		return Result{}, fmt.Errorf("wait for render slot: %w", err)
 	}
-	defer r.renderSlots.Release(1)
+	defer slots.Release(1)
 
-	result, err := composeThumbnail(request, platform)
+	result, err := composeThumbnail(request, platform, encode)
 	if err != nil {
 		return Result{}, fmt.Errorf("render thumbnail: %w", err)
 	}
 	return result, nil
 }
 
-func composeThumbnail(request Request, platform catalog.Platform) (Result, error) {
+func composeThumbnail(request Request, platform catalog.Platform, encode encodeFunc) (Result, error) {
 	style, err := resolveTreatment(request)
 	if err != nil {
 		return Result{}, err
@@ -110,7 +123,7 @@ func composeThumbnail(request Request, platform catalog.Platform) (Result, error
 	for _, layer := range layers {
 		canvas.DrawImage(layer)
 	}
-	result, err := encodeWithPreview(canvas)
+	result, err := encode(canvas)
 	result.HeadlineOmitted = headlineOmitted
 	return result, err
 }

@@ -77,6 +77,19 @@ func TestRenderThumbnailHasThePlatformSizeAndAPreview(t *testing.T) {
 	}
 }
 
+func TestRenderForScreenFitsAPhoneAtThePlatformsAspectRatio(t *testing.T) {
+	t.Parallel()
+	for platformID, expected := range map[string]image.Point{"youtube": {1024, 576}, "tiktok": {432, 768}, "twitter": {1024, 341}} {
+		request := createRequest(t, imagetest.Blue)
+		request.PlatformID = platformID
+
+		result, err := render.New(1).RenderForScreen(t.Context(), request)
+
+		require.NoError(t, err)
+		assert.Equal(t, expected, imagetest.Decode(t, result.Image).Bounds().Size())
+	}
+}
+
 func TestRenderThumbnailCropsWithoutDistortion(t *testing.T) {
 	t.Parallel()
 	background := imagetest.CreateSolid(300, 300, imagetest.White)

@@ -5,11 +5,8 @@ import (
 	"context"
 	"fmt"
 	"image"
-	"image/png"
 	"io"
 	"runtime/debug"
-
-	"github.com/disintegration/imaging"
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/render/imagefile"
@@ -51,11 +48,8 @@ func (r *Renderer) NormalizeUpload(ctx context.Context, file io.ReadSeeker) (Res
 func (r *Renderer) NormalizeElement(ctx context.Context, file io.ReadSeeker) (Result, error) {
 	rules := uploadRules{maxBytes: MaxElementBytes, maxLongSide: elementLongSide}
 	return r.normalize(ctx, file, rules, func(pixels image.Image) (Result, error) {
-		var encoded bytes.Buffer
-		if err := png.Encode(&encoded, imaging.Clone(pixels)); err != nil {
-			return Result{}, fmt.Errorf("encode element: %w", err)
-		}
-		return Result{Image: encoded.Bytes(), Width: pixels.Bounds().Dx(), Height: pixels.Bounds().Dy()}, nil
+		encoded, err := encodePNG(pixels)
+		return Result{Image: encoded, Width: pixels.Bounds().Dx(), Height: pixels.Bounds().Dy()}, err
 	})
 }
 

@@ -1,6 +1,14 @@
 package thumbnail
 
-import "github.com/google/uuid"
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"thumbstamp/server/internal/database"
+	"thumbstamp/server/internal/media"
+)
 
 // Background is what a generation's versions share: the model's picture and copies of the brand values, which
 // therefore outlive the profile and the elements.
@@ -26,4 +34,20 @@ func (b Background) listImageKeys() []string {
 		keys = append(keys, layer.ImageKey)
 	}
 	return keys
+}
+
+func takeBackground(db *gorm.DB, generated Thumbnail) (Background, error) {
+	return database.TakeOwned[Background](db, "background", generated.UserID, *generated.BackgroundID)
+}
+
+func (s *Service) readBackgroundFiles(ctx context.Context, source Background) (media.Files, error) {
+	files := media.Files{}
+	for _, key := range source.listImageKeys() {
+		file, err := s.Media.Read(ctx, source.UserID, key)
+		if err != nil {
+			return nil, err
+		}
+		files[key] = file
+	}
+	return files, nil
 }

@@ -1,6 +1,7 @@
 package thumbnail
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -29,12 +30,16 @@ type GenerateRequest struct {
 	StyleID    string       `json:"styleId,omitempty"`
 	ProfileID  *uuid.UUID   `json:"profileId,omitempty"`
 	ElementIDs *[]uuid.UUID `json:"elementIds,omitempty"` // Nil selects the default-on elements.
+	// Headline is nil to derive it from Title. HeadlinePosition defaults to the platform's.
+	Headline         *string `json:"headline,omitempty"`
+	HeadlinePosition string  `json:"headlinePosition,omitempty"`
 }
 
 // generationPayload is what the worker needs, fixed when the quota was reserved.
 type generationPayload struct {
-	Thumbnail Thumbnail
-	Brand     brand.Selection
+	Thumbnail         Thumbnail
+	Brand             brand.Selection
+	RequestedHeadline *string
 }
 
 // Generate runs a generation job and returns its ready thumbnail.
@@ -45,6 +50,13 @@ func (s *Service) Generate(ctx context.Context, userID uuid.UUID, idempotencyKey
 	}
 	if request.Prompt, err = promptRule.Normalize(request.Prompt); err != nil {
 		return Thumbnail{}, err
+	}
+	if request.Headline != nil {
+		headline, err := headlineRule.Normalize(*request.Headline)
+		if err != nil {
+			return Thumbnail{}, err
+		}
+		request.Headline = &headline
 	}
 	if request.StyleID == "" && request.ProfileID == nil {
 		return Thumbnail{}, apperror.NewInvalidField("styleId", "is required without profileId")
@@ -77,8 +89,9 @@ func prepareGeneration(tx *gorm.DB, account user.User, id uuid.UUID, request Gen
 	pending := Thumbnail{
 		ID: id, UserID: account.ID, Source: Generated, Status: job.Pending,
 		Title: request.Title, Prompt: request.Prompt, StyleID: request.StyleID, ProfileID: request.ProfileID,
-		Platform: platform.ID, Width: platform.Width, Height: platform.Height, HeadlinePosition: platform.DefaultHeadlinePosition,
-		ElementIDs: []uuid.UUID{}, Watermarked: currentPlan.IsWatermarked, Quality: Standard,
+		Platform: platform.ID, Width: platform.Width, Height: platform.Height,
+		HeadlinePosition: cmp.Or(request.HeadlinePosition, platform.DefaultHeadlinePosition),
+		ElementIDs:       []uuid.UUID{}, Watermarked: currentPlan.IsWatermarked, Quality: Standard,
 	}
 	if currentPlan.HasProFeatures {
 		pending.Quality = Studio
@@ -91,7 +104,7 @@ func prepareGeneration(tx *gorm.DB, account user.User, id uuid.UUID, request Gen
 	err = tx.Clauses(clause.OnConflict{
 		Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(attemptColumns),
 	}).Create(&pending).Error
-	return generationPayload{Thumbnail: pending, Brand: selection}, err
+	return generationPayload{Thumbnail: pending, Brand: selection, RequestedHeadline: request.Headline}, err
 }
 
 func markFailed(tx *gorm.DB, id uuid.UUID) error {

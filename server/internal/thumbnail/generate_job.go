@@ -37,7 +37,7 @@ func (s *Service) processGeneration(ctx context.Context, attempt *job.Attempt) (
 		return job.Outcome{}, err
 	}
 
-	waitForHeadline := s.startHeadline(ctx, thumbnail.Title)
+	waitForHeadline := s.startHeadline(ctx, thumbnail.Title, payload.RequestedHeadline)
 	modelStartTime := time.Now()
 	picture, err := s.AI.GenerateImage(ctx, buildImageRequest(thumbnail, profile, layers, motifs))
 	attempt.RecordModelLatency(modelStartTime)
@@ -92,9 +92,12 @@ func (s *Service) readElements(ctx context.Context, elements []brand.Element, fi
 	return layers, motifs, nil
 }
 
-// startHeadline asks the model to shorten a long title. The returned function gives the result, or the title itself
-// if that is short or the model fails or is late.
-func (s *Service) startHeadline(ctx context.Context, title string) (waitForHeadline func() string) {
+// startHeadline asks the model to shorten a long title, unless a headline was requested. The returned function gives
+// the headline, which is the title itself if that is short or the model fails or is late.
+func (s *Service) startHeadline(ctx context.Context, title string, requested *string) (waitForHeadline func() string) {
+	if requested != nil {
+		return func() string { return *requested }
+	}
 	if utf8.RuneCountInString(title) <= MaxUnshortenedTitleLength {
 		return func() string { return title }
 	}

@@ -17,6 +17,7 @@ import (
 	"thumbstamp/server/internal/catalog"
 	"thumbstamp/server/internal/plan"
 	"thumbstamp/server/test/apitest"
+	"thumbstamp/server/test/fake"
 )
 
 const longTitle = "I walked across the Alps alone for thirty days and this is what happened"
@@ -115,6 +116,7 @@ func TestInvalidRequestNamesItsField(t *testing.T) {
 	}{
 		{"title", " \u200b "}, {"title", "a\x00"}, {"title", strings.Repeat("a", 101)}, {"title", 7},
 		{"prompt", strings.Repeat("a", 301)}, {"styleId", "baroque"}, {"platform", "myspace"},
+		{"headline", strings.Repeat("a", 101)}, {"headlinePosition", "middle"},
 	}
 
 	for _, testCase := range testCases {
@@ -166,6 +168,43 @@ func TestHeadlineOfALongTitle(t *testing.T) {
 			assert.Equal(t, testCase.expected, generateWithTitle(server.CreateUser(plan.Starter), longTitle).Headline)
 		})
 	}
+}
+
+func TestRequestedHeadlineReplacesTheTitle(t *testing.T) {
+	t.Parallel()
+	client := apitest.Start(t).CreateUser(plan.Creator)
+
+	for requested, expected := range map[string]string{" Day one \n in Lisbon": "Day one\nin Lisbon", longTitle: longTitle, "": ""} {
+		request := apitest.NewGenerateRequest()
+		request.Headline = &requested
+
+		assert.Equal(t, expected, client.Generate(request).Headline)
+	}
+}
+
+func TestRequestedPositionIsDrawnAndKeptClearByTheModel(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	request := apitest.NewGenerateRequest()
+	request.HeadlinePosition = new("bottom")
+
+	generated := server.CreateUser(plan.Starter).Generate(request)
+
+	assert.Equal(t, new("bottom"), generated.HeadlinePosition)
+	assert.Equal(t, "bottom", server.AI.LastImageRequest().HeadlinePosition)
+}
+
+func TestFailedGenerationKeepsItsRequestedHeadlineForARetry(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	client := server.CreateUser(plan.Starter)
+	request := apitest.NewGenerateRequest()
+	request.Headline, request.HeadlinePosition = new(""), new("right")
+	server.AI.SetMode(fake.AIModeError)
+
+	client.Post("/thumbnails/generate", request).RequireStatus(http.StatusBadGateway)
+
+	assert.Equal(t, request, client.ListUnfinishedGenerations()[0].Request)
 }
 
 func TestTitleThatNoFontCoversGivesAnImageWithoutAHeadline(t *testing.T) {

@@ -9,9 +9,10 @@ import (
 	"gorm.io/gorm/clause"
 
 	"thumbstamp/server/internal/apperror"
-	"thumbstamp/server/internal/database"
 	"thumbstamp/server/internal/media"
 	"thumbstamp/server/internal/plan"
+	"thumbstamp/server/internal/ratelimit"
+	"thumbstamp/server/internal/render"
 	"thumbstamp/server/internal/text"
 	"thumbstamp/server/internal/user"
 )
@@ -27,22 +28,10 @@ type VersionRequest struct {
 // CreateVersion redraws a generated thumbnail from its stored background, as a new thumbnail that is watermarked by
 // the user's current plan. It calls no model and uses no quota.
 func (s *Service) CreateVersion(ctx context.Context, account user.User, id uuid.UUID, request VersionRequest) (Thumbnail, error) {
-	headline, err := headlineRule.Normalize(request.Headline)
+	original, version, err := s.prepareVersion(ctx, account, id, request)
 	if err != nil {
 		return Thumbnail{}, err
 	}
-	original, err := TakeReady(s.DB.WithContext(ctx), account.ID, id)
-	if err != nil {
-		return Thumbnail{}, err
-	}
-	if original.BackgroundID == nil {
-		return Thumbnail{}, apperror.New(apperror.Conflict, "thumbnail %s was uploaded, so it has no editable headline", id)
-	}
-
-	version := original
-	version.ID, version.CreatedAt = uuid.New(), s.Now()
-	version.Headline, version.HeadlinePosition = headline, cmp.Or(request.Position, original.HeadlinePosition)
-	version.Watermarked = plan.Get(account.Plan).IsWatermarked
 	addedEditCount := 1
 	if isWatermarkRemoval(original, version) {
 		// The edit limit must not keep a watermark on a paying user's image. The derived ID allows one such copy.
@@ -57,6 +46,48 @@ func (s *Service) CreateVersion(ctx context.Context, account user.User, id uuid.
 	return s.Get(ctx, account.ID, version.ID)
 }
 
+// PreviewVersion renders what CreateVersion would store, at screen size. It stores nothing and counts as no edit.
+func (s *Service) PreviewVersion(ctx context.Context, account user.User, id uuid.UUID, request VersionRequest) (render.Result, error) {
+	if err := s.Limiter.Consume(ctx, ratelimit.PreviewsPerUser, account.ID.String()); err != nil {
+		return render.Result{}, err
+	}
+	_, version, err := s.prepareVersion(ctx, account, id, request)
+	if err != nil {
+		return render.Result{}, err
+	}
+	source, err := takeBackground(s.DB.WithContext(ctx), version)
+	if err != nil {
+		return render.Result{}, err
+	}
+	sourceFiles, err := s.readBackgroundFiles(ctx, source)
+	if err != nil {
+		return render.Result{}, err
+	}
+	return s.Renderer.RenderForScreen(ctx, version.buildRenderRequest(source, sourceFiles))
+}
+
+// prepareVersion returns the user's thumbnail id, and the version of it that request describes, not yet rendered.
+func (s *Service) prepareVersion(
+	ctx context.Context, account user.User, id uuid.UUID, request VersionRequest,
+) (original, version Thumbnail, err error) {
+	headline, err := headlineRule.Normalize(request.Headline)
+	if err != nil {
+		return Thumbnail{}, Thumbnail{}, err
+	}
+	if original, err = TakeReady(s.DB.WithContext(ctx), account.ID, id); err != nil {
+		return Thumbnail{}, Thumbnail{}, err
+	}
+	if original.BackgroundID == nil {
+		return Thumbnail{}, Thumbnail{}, apperror.New(apperror.Conflict, "thumbnail %s was uploaded, so it has no editable headline", id)
+	}
+
+	version = original
+	version.ID, version.CreatedAt = uuid.New(), s.Now()
+	version.Headline, version.HeadlinePosition = headline, cmp.Or(request.Position, original.HeadlinePosition)
+	version.Watermarked = plan.Get(account.Plan).IsWatermarked
+	return original, version, nil
+}
+
 func isWatermarkRemoval(original, version Thumbnail) bool {
 	return original.Watermarked && !version.Watermarked &&
 		version.Headline == original.Headline && version.HeadlinePosition == original.HeadlinePosition
@@ -68,11 +99,9 @@ func (s *Service) renderAndStoreVersion(ctx context.Context, version Thumbnail, 
 	if err != nil {
 		return err
 	}
-	sourceFiles := media.Files{}
-	for _, key := range source.listImageKeys() {
-		if sourceFiles[key], err = s.Media.Read(ctx, version.UserID, key); err != nil {
-			return err
-		}
+	sourceFiles, err := s.readBackgroundFiles(ctx, source)
+	if err != nil {
+		return err
 	}
 	result, err := s.Renderer.RenderThumbnail(ctx, version.buildRenderRequest(source, sourceFiles))
 	if err != nil {
@@ -99,7 +128,7 @@ func storeVersion(db *gorm.DB, version Thumbnail, addedEditCount int) error {
 }
 
 func takeEditableBackground(db *gorm.DB, version Thumbnail, addedEditCount int) (Background, error) {
-	source, err := database.TakeOwned[Background](db, "background", version.UserID, *version.BackgroundID)
+	source, err := takeBackground(db, version)
 	if err == nil && source.EditCount+addedEditCount > MaxHeadlineEdits {
 		return Background{}, apperror.New(apperror.Conflict, "the limit of %d headline edits per generation is reached", MaxHeadlineEdits)
 	}

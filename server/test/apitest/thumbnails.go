@@ -50,6 +50,17 @@ func (c *Client) CreateVersion(original api.Thumbnail, headline string) api.Thum
 	return Decode[api.Thumbnail](c.PostVersion(original, headline), http.StatusCreated)
 }
 
+// PostVersionPreview asks for a preview of the thumbnail with another headline.
+func (c *Client) PostVersionPreview(original api.Thumbnail, headline string) Response {
+	return c.Post("/thumbnails/"+original.ID.String()+"/versions/preview", api.VersionRequest{Headline: headline})
+}
+
+// PreviewVersion requires PostVersionPreview to succeed.
+func (c *Client) PreviewVersion(original api.Thumbnail, headline string) api.VersionPreview {
+	c.t.Helper()
+	return Decode[api.VersionPreview](c.PostVersionPreview(original, headline), http.StatusOK)
+}
+
 // EncodePNG returns an image of one color.
 func EncodePNG(t testing.TB, width, height int, fill color.Color) []byte {
 	t.Helper()

@@ -2,12 +2,14 @@ package apitest
 
 import (
 	"net/http"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/plan"
+	"thumbstamp/server/internal/ratelimit"
 	"thumbstamp/server/internal/user"
 )
 
@@ -35,6 +37,13 @@ func (s *Server) SetPlan(client *Client, planID plan.ID) {
 	now := s.Clock.Now()
 	require.NoError(s.t, user.SetPlan(s.DB, client.User.ID, planID, plan.Period{Start: now, End: now.AddDate(0, 1, 0)}))
 	client.User = Decode[api.User](client.Get("/me"), http.StatusOK)
+}
+
+// ExhaustRateLimit uses up a per-user limit that the client has not used yet, for an hour.
+func (s *Server) ExhaustRateLimit(client *Client, limit ratelimit.Limit) {
+	s.t.Helper()
+	limit.Count, limit.Period = 1, time.Hour
+	require.NoError(s.t, ratelimit.New(s.Redis, s.Config.RedisPrefix).Consume(s.t.Context(), limit, client.User.ID.String()))
 }
 
 // GetUsage returns the user's usage.

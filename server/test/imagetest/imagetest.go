@@ -14,6 +14,7 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/disintegration/imaging"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -95,6 +96,18 @@ func AssertColor(t testing.TB, expected color.NRGBA, pixels image.Image, x, y in
 	t.Helper()
 	actual := GetColor(pixels, x, y)
 	assert.True(t, IsSimilar(expected, actual), "pixel (%d, %d): expected %v, actual %v", x, y, expected, actual)
+}
+
+// MeasureLargestDifference returns the most, from 0 to 255, by which a channel differs between two images of any size.
+// It reduces both first, which averages out JPEG error.
+func MeasureLargestDifference(first, second image.Image) int {
+	reduce := func(pixels image.Image) []uint8 { return imaging.Resize(pixels, 128, 72, imaging.Box).Pix }
+	firstSamples, secondSamples := reduce(first), reduce(second)
+	largest := 0
+	for index, sample := range firstSamples {
+		largest = max(largest, int(max(sample, secondSamples[index])-min(sample, secondSamples[index])))
+	}
+	return largest
 }
 
 // InsertJPEGSegment returns file with a segment after its start marker.

@@ -80,6 +80,11 @@ func (c Canvas) Fill(size image.Point) Canvas {
 	return resized
 }
 
+// Fit returns a new canvas that holds the whole image at its FitSize.
+func (c Canvas) Fit(limit image.Point) Canvas {
+	return c.Fill(FitSize(c.Rect.Size(), limit))
+}
+
 // FitSize scales size down, never up, so that it fits inside limit with its aspect ratio.
 func FitSize(size, limit image.Point) image.Point {
 	scale := min(1, float64(limit.X)/float64(size.X), float64(limit.Y)/float64(size.Y))
