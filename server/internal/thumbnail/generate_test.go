@@ -174,7 +174,7 @@ func TestRequestedHeadlineReplacesTheTitle(t *testing.T) {
 	t.Parallel()
 	client := apitest.Start(t).CreateUser(plan.Creator)
 
-	for requested, expected := range map[string]string{" Day one \n in Lisbon": "Day one\nin Lisbon", longTitle: longTitle, "": ""} {
+	for requested, expected := range map[string]string{"Day  one \n in Lisbon": "Day one\nin Lisbon", longTitle: longTitle, "": ""} {
 		request := apitest.NewGenerateRequest()
 		request.Headline = &requested
 
