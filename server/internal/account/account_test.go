@@ -133,11 +133,11 @@ func TestErasureRevokesTheAppleGrantAfterAProviderOutage(t *testing.T) {
 	server := apitest.Start(t, apitest.WithRole(config.RoleAPI))
 	client := server.CreateUser(plan.Starter)
 	client.SignInSocially("apple", client.User.Email).RequireStatus(http.StatusOK)
-	server.Hosted.Apple.SetUnavailable(true)
+	server.Hosted.Apple.SetUnavailablePath("/")
 	deleteAccount(client)
 	require.Error(t, runFinalErasure(t, server))
 
-	server.Hosted.Apple.SetUnavailable(false)
+	server.Hosted.Apple.SetUnavailablePath("")
 	require.NoError(t, server.Account.ErasePending(t.Context()))
 
 	assert.Zero(t, server.Hosted.Apple.CountRefreshTokens())

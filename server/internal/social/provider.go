@@ -18,7 +18,11 @@ import (
 	"thumbstamp/server/internal/apperror"
 )
 
-const requestTimeout = 10 * time.Second
+const (
+	requestTimeout = 10 * time.Second
+	// keyFetchErrorPrefix identifies a failed request for the signing keys; go-oidc reports it only as text.
+	keyFetchErrorPrefix = "failed to verify signature: fetching keys"
+)
 
 var httpClient = &http.Client{Timeout: requestTimeout}
 
@@ -113,6 +117,9 @@ func (p *provider) exchangeCode(ctx context.Context, code, codeVerifier, nonce s
 
 	rawIDToken, _ := token.Extra("id_token").(string)
 	verified, err := p.verifyIDToken(ctx, metadata.verifier, rawIDToken, nonce)
+	if err != nil && strings.HasPrefix(err.Error(), keyFetchErrorPrefix) {
+		return credential{}, p.wrapError(err)
+	}
 	if err != nil {
 		return credential{}, apperror.New(apperror.InvalidCode, "ID token is invalid: %v", err)
 	}

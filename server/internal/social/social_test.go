@@ -127,13 +127,21 @@ func TestStartNamesTheInvalidField(t *testing.T) {
 func TestSignInSucceedsAfterDiscoveryFailed(t *testing.T) {
 	t.Parallel()
 	server, client := startServer(t)
-	server.Hosted.Google.SetUnavailable(true)
+	server.Hosted.Google.SetUnavailablePath("/")
 	client.Post("/auth/social/start", api.StartSocialSignInJSONBody{ProviderID: "google", ReturnURL: apitest.SocialReturnURL}).
 		RequireError(http.StatusServiceUnavailable, "service_unavailable")
 
-	server.Hosted.Google.SetUnavailable(false)
+	server.Hosted.Google.SetUnavailablePath("")
 
 	assert.Equal(t, email, signIn(client, "google", email).User.Email)
+}
+
+func TestUnavailableSigningKeysAreAnOutageAndNotAWrongCode(t *testing.T) {
+	t.Parallel()
+	server, client := startServer(t)
+	server.Hosted.Google.SetUnavailablePath("/keys")
+
+	client.SignInSocially("google", email).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 }
 
 func TestRejectedClientSecretIsAnOutageAndNotAWrongCode(t *testing.T) {

@@ -8,6 +8,7 @@ import (
 	"encoding/pem"
 	"net/http"
 	"net/url"
+	"strings"
 	"sync"
 	"time"
 
@@ -50,7 +51,7 @@ type OIDCProvider struct {
 	authorizationByCode map[string]authorization
 	refreshTokens       map[string]struct{}
 	editClaims          func(jwt.MapClaims)
-	isUnavailable       bool
+	unavailablePath     string
 }
 
 // NewOIDCProvider returns a provider to serve at issuer, with its path unstripped. It accepts only redirectURI.
@@ -81,7 +82,7 @@ func NewOIDCProvider(dialect OIDCDialect, issuer, redirectURI string, now func()
 func (p *OIDCProvider) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	if p.isUnavailable {
+	if p.unavailablePath != "" && strings.HasPrefix(r.URL.Path, p.issuer.Path+p.unavailablePath) {
 		w.WriteHeader(http.StatusServiceUnavailable)
 		return
 	}
@@ -118,11 +119,11 @@ func (p *OIDCProvider) ReplaceSigningKey() {
 	p.signingKey = mustGenerateKey()
 }
 
-// SetUnavailable makes every endpoint answer 503.
-func (p *OIDCProvider) SetUnavailable(isUnavailable bool) {
+// SetUnavailablePath makes the endpoints under path, such as "/" or "/keys", answer 503; "" restores them.
+func (p *OIDCProvider) SetUnavailablePath(path string) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.isUnavailable = isUnavailable
+	p.unavailablePath = path
 }
 
 // CountRefreshTokens returns the number of refresh tokens that are not revoked.
