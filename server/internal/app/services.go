@@ -26,7 +26,7 @@ import (
 
 func (a *App) buildServices() (err error) {
 	settings, now, logger := a.dependencies.Config, a.dependencies.Now, a.dependencies.Logger
-	limiter := ratelimit.New(a.redis, settings.RedisPrefix)
+	limiter := ratelimit.New(a.redis, settings.RedisPrefix, now)
 	queue := asynq.NewClientFromRedisClient(a.redis)
 	returnURLs := applink.NewAllowlist(a.dependencies.ReturnURLPatterns...)
 	renderer := render.New(runtime.GOMAXPROCS(0))

@@ -53,12 +53,10 @@ func (s *Service) SendCode(ctx context.Context, email, clientAddress string) err
 		return fmt.Errorf("generate sign-in code: %w", err)
 	}
 	code := fmt.Sprintf("%06d", number)
-	err = s.Mail.SendSignInCode(ctx, email, code)
-	if errors.Is(err, mail.ErrUnknownRecipient) {
-		return apperror.NewInvalidField("email", "names a mailbox or domain that does not exist")
-	}
-	if err != nil {
-		return apperror.Wrap(err, apperror.ServiceUnavailable, "the sign-in email could not be sent")
+	if err := s.Mail.SendSignInCode(ctx, email, code); err != nil {
+		// Retries during a mail outage must not lock the user out for an hour.
+		releaseErr := s.Limiter.Release(context.WithoutCancel(ctx), ratelimit.CodesPerEmail, email)
+		return errors.Join(convertMailError(err), releaseErr)
 	}
 
 	// The code is sent, so it must be stored even if the client has disconnected.
@@ -98,6 +96,13 @@ func (s *Service) VerifyCode(ctx context.Context, email, code string) (user.User
 		return user.User{}, errInvalidCode
 	}
 	return user.FindOrCreate(db, email, s.Now())
+}
+
+func convertMailError(err error) error {
+	if errors.Is(err, mail.ErrUnknownRecipient) {
+		return apperror.NewInvalidField("email", "names a mailbox or domain that does not exist")
+	}
+	return apperror.Wrap(err, apperror.ServiceUnavailable, "the sign-in email could not be sent")
 }
 
 func (s *Service) hashCode(email, code string) []byte {

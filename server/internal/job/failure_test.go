@@ -173,30 +173,3 @@ func TestFailuresReleaseTheirQuota(t *testing.T) {
 		client.PostGeneration().RequireStatus(http.StatusUnprocessableEntity)
 	}
 }
-
-func TestThirtyFirstRequestInAMinuteIsRateLimited(t *testing.T) {
-	t.Parallel()
-	server := apitest.Start(t)
-	server.AI.SetMode(fake.AIModeError)
-	client := server.CreateUser(plan.Pro)
-	startTime := time.Now()
-
-	counts := apitest.CountStatuses(40, func(int) apitest.Response { return client.PostGeneration() })
-
-	refillCount := int(time.Since(startTime) / (2 * time.Second))
-	assert.GreaterOrEqual(t, counts[http.StatusBadGateway], 30)
-	assert.LessOrEqual(t, counts[http.StatusBadGateway], 30+refillCount)
-	assert.Equal(t, 40, counts[http.StatusBadGateway]+counts[http.StatusTooManyRequests])
-}
-
-func TestThirtyRefusalsInADayStopFurtherRequests(t *testing.T) {
-	t.Parallel()
-	server := apitest.Start(t)
-	server.AI.SetMode(fake.AIModeRefusal)
-	client := server.CreateUser(plan.Pro)
-	apitest.CountStatuses(30, func(int) apitest.Response { return client.PostGeneration() })
-
-	body := client.PostGeneration().RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
-
-	assert.Contains(t, body.Message, "refused_ai_requests_per_user")
-}

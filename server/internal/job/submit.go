@@ -16,7 +16,6 @@ import (
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/plan"
 	"thumbstamp/server/internal/quota"
-	"thumbstamp/server/internal/ratelimit"
 	"thumbstamp/server/internal/user"
 )
 
@@ -39,14 +38,6 @@ type Submission struct {
 // Submit starts the job unless it is running or finished, waits for it, and returns its result's ID.
 // A stored failure is a *FailureError.
 func (r *Runner) Submit(ctx context.Context, submission Submission) (uuid.UUID, error) {
-	subject := submission.UserID.String()
-	if err := r.Limiter.Check(ctx, ratelimit.RefusalsPerUser, subject); err != nil {
-		return uuid.Nil, err
-	}
-	if err := r.Limiter.Consume(ctx, ratelimit.AIRequestsPerUser, subject); err != nil {
-		return uuid.Nil, err
-	}
-
 	events, unsubscribe := r.Events.Subscribe(submission.UserID)
 	defer unsubscribe()
 
@@ -96,6 +87,9 @@ func (r *Runner) reserve(ctx context.Context, submission Submission) (submitted 
 			return apperror.New(apperror.Conflict, "Idempotency-Key was already used with a different request")
 		case submitted.Status != Failed:
 			return nil
+		}
+		if err := r.enforceRateLimits(ctx, tx, account.ID); err != nil {
+			return err
 		}
 		isNewAttempt = true
 		return r.storeAttempt(tx, account, &submitted, submission, now)

@@ -3,12 +3,13 @@ package ratelimit
 
 import (
 	"context"
+	"crypto/rand"
 	"crypto/sha256"
+	_ "embed"
 	"fmt"
 	"net/netip"
 	"time"
 
-	"github.com/go-redis/redis_rate/v10"
 	"github.com/redis/go-redis/v9"
 
 	"thumbstamp/server/internal/apperror"
@@ -18,9 +19,17 @@ const (
 	day = 24 * time.Hour
 	// ipv6NetworkBits is the prefix length of the smallest network that a provider assigns to one subscriber.
 	ipv6NetworkBits = 64
+	// pendingRetryDelay is the wait that is suggested when only undecided events fill a limit.
+	pendingRetryDelay = 10 * time.Second
 )
 
-// Limit allows a burst of Count events, which refills evenly over Period.
+var (
+	//go:embed window.lua
+	windowSource string
+	windowScript = redis.NewScript(windowSource)
+)
+
+// Limit allows at most Count events in any interval of length Period.
 type Limit struct {
 	Name   string
 	Count  int
@@ -38,22 +47,30 @@ var (
 	BillingRequestsPerUser = Limit{"billing_requests_per_user", 120, time.Minute}
 )
 
-// Limiter counts events per limit and subject.
+// Limiter counts events per limit and subject, in a sliding window.
 type Limiter struct {
-	limiter   *redis_rate.Limiter
+	client    *redis.Client
 	keyPrefix string
+	now       func() time.Time
 }
 
-// New returns a Limiter whose keys contain keyPrefix.
-func New(client *redis.Client, keyPrefix string) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(client), keyPrefix: keyPrefix}
+// window describes a subject's events within the last period.
+type window struct {
+	eventCount int
+	// oldestExpiresIn is the time until the oldest event stops counting.
+	oldestExpiresIn time.Duration
+}
+
+// New returns a Limiter whose keys start with keyPrefix.
+func New(client *redis.Client, keyPrefix string, now func() time.Time) *Limiter {
+	return &Limiter{client: client, keyPrefix: keyPrefix, now: now}
 }
 
 // Consume counts one event, or returns a RateLimited error.
 func (l *Limiter) Consume(ctx context.Context, limit Limit, subject string) error {
-	result, err := l.request(ctx, limit, subject, 1)
-	if err == nil && result.Allowed == 0 {
-		return newLimitError(limit, result.RetryAfter)
+	previous, err := l.advanceWindow(ctx, limit, subject, limit.Count)
+	if err == nil && previous.eventCount >= limit.Count {
+		return newLimitError(limit, previous.oldestExpiresIn)
 	}
 	return err
 }
@@ -66,13 +83,28 @@ func (l *Limiter) ConsumeSignIn(ctx context.Context, clientAddress string) error
 	return l.Consume(ctx, SignInsPerAddress, clientAddress)
 }
 
-// Check returns a RateLimited error if no event is left, and counts nothing.
-func (l *Limiter) Check(ctx context.Context, limit Limit, subject string) error {
-	result, err := l.request(ctx, limit, subject, 0)
-	if err == nil && result.Remaining == 0 {
-		return newLimitError(limit, limit.Period/time.Duration(limit.Count))
+// Release takes back the latest event, for an action that did not take place.
+func (l *Limiter) Release(ctx context.Context, limit Limit, subject string) error {
+	if err := l.client.ZPopMax(ctx, l.buildKey(limit, subject)).Err(); err != nil {
+		return fmt.Errorf("release event of rate limit %s: %w", limit.Name, err)
 	}
-	return err
+	return nil
+}
+
+// Check counts nothing. It returns a RateLimited error unless one more event would fit even if pendingCount undecided
+// events were all counted.
+func (l *Limiter) Check(ctx context.Context, limit Limit, subject string, pendingCount int) error {
+	current, err := l.advanceWindow(ctx, limit, subject, 0)
+	switch {
+	case err != nil:
+		return err
+	case current.eventCount >= limit.Count:
+		return newLimitError(limit, current.oldestExpiresIn)
+	case current.eventCount+pendingCount >= limit.Count:
+		return newLimitError(limit, pendingRetryDelay)
+	default:
+		return nil
+	}
 }
 
 // DeleteUserKeys removes every key that derives from a user's ID or email.
@@ -82,20 +114,21 @@ func (l *Limiter) DeleteUserKeys(ctx context.Context, userID, email string) erro
 		PreviewsPerUser: userID, BillingRequestsPerUser: userID,
 	}
 	for limit, subject := range subjects {
-		if err := l.limiter.Reset(ctx, l.buildKey(limit, subject)); err != nil {
+		if err := l.client.Del(ctx, l.buildKey(limit, subject)).Err(); err != nil {
 			return fmt.Errorf("reset rate limit %s: %w", limit.Name, err)
 		}
 	}
 	return nil
 }
 
-func (l *Limiter) request(ctx context.Context, limit Limit, subject string, count int) (*redis_rate.Result, error) {
-	rate := redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}
-	result, err := l.limiter.AllowN(ctx, l.buildKey(limit, subject), rate, count)
+// advanceWindow returns the window that ends now, and then adds an event to it if it holds fewer than capacity.
+func (l *Limiter) advanceWindow(ctx context.Context, limit Limit, subject string, capacity int) (window, error) {
+	reply, err := windowScript.Run(ctx, l.client, []string{l.buildKey(limit, subject)},
+		l.now().UnixMilli(), limit.Period.Milliseconds(), capacity, rand.Text()).Int64Slice()
 	if err != nil {
-		return nil, apperror.Wrap(err, apperror.ServiceUnavailable, "the rate limiter is unavailable")
+		return window{}, apperror.Wrap(err, apperror.ServiceUnavailable, "the rate limiter is unavailable")
 	}
-	return result, nil
+	return window{eventCount: int(reply[0]), oldestExpiresIn: time.Duration(reply[1]) * time.Millisecond}, nil
 }
 
 // buildKey hashes the subject, so that Redis holds no email or IP address.

@@ -9,6 +9,7 @@ import (
 	"mime/multipart"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -167,6 +168,14 @@ func (r Response) RequireError(expectedStatus int, expectedCode api.ErrorCode) a
 	body := Decode[api.ErrorBody](r, expectedStatus)
 	require.Equal(r.t, expectedCode, body.Code, "message: %s", body.Message)
 	return body
+}
+
+// GetRetryAfter returns the Retry-After header, which it requires.
+func (r Response) GetRetryAfter() time.Duration {
+	r.t.Helper()
+	retryAfter, err := time.ParseDuration(r.Header.Get("Retry-After") + "s")
+	require.NoError(r.t, err)
+	return retryAfter
 }
 
 // Decode requires the expected status and returns the JSON body.
