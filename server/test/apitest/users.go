@@ -43,7 +43,7 @@ func (s *Server) SetPlan(client *Client, planID plan.ID) {
 func (s *Server) ExhaustRateLimit(client *Client, limit ratelimit.Limit) {
 	s.t.Helper()
 	limit.Count, limit.Period = 1, time.Hour
-	require.NoError(s.t, ratelimit.New(s.Redis, s.Config.RedisPrefix).Consume(s.t.Context(), limit, client.User.ID.String()))
+	require.NoError(s.t, ratelimit.New(s.Redis, s.Config.RedisPrefix, s.Clock.Now).Consume(s.t.Context(), limit, client.User.ID.String()))
 }
 
 // GetUsage returns the user's usage.
