@@ -2,7 +2,6 @@ package apitest
 
 import (
 	"net/http"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -39,11 +38,13 @@ func (s *Server) SetPlan(client *Client, planID plan.ID) {
 	client.User = Decode[api.User](client.Get("/me"), http.StatusOK)
 }
 
-// ExhaustRateLimit uses up a per-user limit that the client has not used yet, for an hour.
+// ExhaustRateLimit uses up a per-user limit that the client has not used yet.
 func (s *Server) ExhaustRateLimit(client *Client, limit ratelimit.Limit) {
 	s.t.Helper()
-	limit.Count, limit.Period = 1, time.Hour
-	require.NoError(s.t, ratelimit.New(s.Redis, s.Config.RedisPrefix, s.Clock.Now).Consume(s.t.Context(), limit, client.User.ID.String()))
+	limiter := ratelimit.New(s.Redis, s.Config.RedisPrefix, s.Clock.Now)
+	for range limit.Count {
+		require.NoError(s.t, limiter.Consume(s.t.Context(), limit, client.User.ID.String()))
+	}
 }
 
 // GetUsage returns the user's usage.
