@@ -43,6 +43,13 @@ describe('requestApi', () => {
     await expect(requestUser({ timeoutMs: 1 })).rejects.toMatchObject({ code: 'timeout' });
   });
 
+  it('throws a timeout error when the response body never ends', async () => {
+    globalThis.fetch = async () =>
+      Object.assign(new Response(), { text: neverRespond, json: neverRespond });
+
+    await expect(requestUser({ timeoutMs: 1 })).rejects.toMatchObject({ code: 'timeout' });
+  }, 5_000);
+
   it("stops when the caller's signal aborts", async () => {
     stubApi({ 'GET /me': neverRespond });
     const controller = new AbortController();

@@ -74,14 +74,12 @@ export async function sendWithTimeout<Result>(
 ): Promise<Result> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), timeoutMs);
-  const api = createClient<paths>({
-    baseUrl,
-    headers: getAuthHeaders(),
-    signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
-  });
+  const requestSignal = signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal;
+  const api = createClient<paths>({ baseUrl, headers: getAuthHeaders(), signal: requestSignal });
 
   try {
-    return await send(api);
+    // On Android, expo/fetch never settles the read of a body that is aborted or cut off.
+    return await Promise.race([send(api), rejectOnAbort(requestSignal)]);
   } catch (cause) {
     throw timeout.signal.aborted
       ? new ApiError('timeout', `request exceeded timeoutMs ${timeoutMs}`, { cause })
@@ -89,4 +87,10 @@ export async function sendWithTimeout<Result>(
   } finally {
     clearTimeout(timer);
   }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('request aborted')));
+  });
 }
