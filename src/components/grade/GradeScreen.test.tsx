@@ -84,6 +84,8 @@ describe('with an image from Photos', () => {
     await renderWithPickedImage(uploadFile);
 
     await pressButton(/^Grade/);
+    // An immediate second press of the button would be a double tap.
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
     await pressButton(/^Retry/);
 
     await screen.findByText('Your grade');

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -8,6 +8,7 @@ import { durations } from '@/lib/motion';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE_REDUCTION = 0.03;
 const PRESSED_OPACITY_REDUCTION = 0.15;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -20,7 +21,7 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-/** A Pressable that scales down while it is pressed. */
+/** A Pressable that scales down while it is pressed. A button ignores a double tap's second press. */
 export function Touchable({
   role = 'button',
   haptic,
@@ -28,6 +29,7 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const lastPressTime = useRef(-Infinity);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: 1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
@@ -39,6 +41,10 @@ export function Touchable({
       {...props}
       role={role}
       onPress={(event) => {
+        // The second press can arrive before the first one has disabled or covered the button.
+        const intervalMs = performance.now() - lastPressTime.current;
+        if (role === 'button' && intervalMs < DOUBLE_TAP_INTERVAL_MS) return;
+        lastPressTime.current = performance.now();
         if (haptic) playHaptic(haptic);
         onPress?.(event);
       }}
