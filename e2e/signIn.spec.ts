@@ -1,4 +1,5 @@
 import { API_ORIGIN, createEmail, expect, restartApp, signUp, test } from './support';
+import { GENERATE_URL, getGenerateButton, getTitleField } from './support/generate';
 import {
   expectHome,
   expectWelcome,
@@ -58,6 +59,23 @@ test('keeps the session after a restart', async ({ page }) => {
   await restartApp(page);
 
   await expectHome(page);
+});
+
+test('keeps the draft through a session that expires', async ({ page }) => {
+  const email = createEmail();
+  await page.goto('/');
+  await page.keyboard.type(await requestCode(page, email));
+  await page.getByRole('button', { name: 'Generate', exact: true }).click();
+  await getTitleField(page).fill('Half a thought');
+  await page.route(GENERATE_URL, (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+  );
+  await getGenerateButton(page).click();
+
+  await page.keyboard.type(await requestCode(page, email));
+  await page.getByRole('button', { name: 'Generate', exact: true }).click();
+
+  await expect(getTitleField(page)).toHaveValue('Half a thought');
 });
 
 test('returns to Welcome when the session has expired', async ({ page }) => {

@@ -18,9 +18,9 @@ export function TestLogins({ onSignedIn }: { onSignedIn: () => void }): ReactEle
   const device = useDevice();
   const login = useMutation({
     mutationFn: async (email: string) => {
-      const token = await createTestSession(email);
+      const session = await createTestSession(email);
       await signOut(device);
-      await startSession(device, token);
+      await startSession(device, session);
     },
     onSuccess: onSignedIn,
   });

@@ -1,4 +1,5 @@
-import { getApiUrl } from '@/api/client';
+import { getApiUrl, getAuthHeaders, requestApi } from '@/api/client';
+import type { Session } from '@/api/types';
 
 export type AIMode = 'ok' | 'refusal' | 'timeout' | 'error';
 
@@ -12,9 +13,11 @@ async function requestDevRoute(method: string, path: string, body?: object): Pro
   return response;
 }
 
-export async function createTestSession(email: string): Promise<string> {
+export async function createTestSession(email: string): Promise<Session> {
   const response = await requestDevRoute('POST', 'session', { email });
-  return (await response.json()).token;
+  const { token } = await response.json();
+  const user = await requestApi((api) => api.GET('/me', { headers: getAuthHeaders(token) }));
+  return { token, user };
 }
 
 export async function getLastCode(email: string): Promise<string> {

@@ -5,6 +5,7 @@ import { queryClient } from '@/api/queryClient';
 import { endSession, getSessionToken } from '@/api/session';
 import type { Device } from '@/device';
 import {
+  buildUser,
   createFakeDevice,
   errorResponse,
   failWithNetworkError,
@@ -14,6 +15,8 @@ import {
 } from '@/test';
 
 import { restoreSession, signOut, startSession } from './session';
+
+const NEXT_SESSION = { token: 'next-token', user: buildUser() };
 
 beforeAll(() => jest.useFakeTimers());
 
@@ -39,7 +42,7 @@ describe('startSession', () => {
   it('stores the token on the device', async () => {
     const device = createFakeDevice();
 
-    await startSession(device, 'next-token');
+    await startSession(device, NEXT_SESSION);
 
     expect(await device.readToken()).toBe('next-token');
   });
@@ -48,7 +51,7 @@ describe('startSession', () => {
     await queryClient.prefetchQuery(usageQuery);
     await AsyncStorage.setItem('draft', 'Unreleased video');
 
-    await startSession(createFakeDevice(), 'next-token');
+    await startSession(createFakeDevice(), NEXT_SESSION);
 
     expect(queryClient.getQueryData(usageQuery.queryKey)).toBeUndefined();
     expect(await AsyncStorage.getItem('draft')).toBeNull();
@@ -118,7 +121,7 @@ describe('signOut', () => {
 
   it("keeps the next account's session when the signed-out token is rejected", async () => {
     const device = await signOutWithoutServer();
-    await startSession(device, 'next-token');
+    await startSession(device, NEXT_SESSION);
     stubApi({ [REVOKE_ROUTE]: errorResponse(401, 'unauthorized') });
 
     await restartApp(device);

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { meQuery } from '@/api/account';
 import { requestAccountDeletion } from '@/api/auth';
+import { queryClient } from '@/api/queryClient';
 import { clearQueryCache, startQueryPersistence } from '@/api/queryPersistence';
 import { endSession, getSessionToken, setSessionToken } from '@/api/session';
+import type { Session } from '@/api/types';
 import type { Device } from '@/device';
 
 import { queueRevocation, sendQueuedRevocations } from './sessionRevocation';
@@ -17,11 +20,12 @@ export async function restoreSession(device: Device): Promise<void> {
 }
 
 /** Stores a new session. The device is cleared first, so its data always belongs to its token. */
-export async function startSession(device: Device, token: string): Promise<void> {
+export async function startSession(device: Device, { token, user }: Session): Promise<void> {
   void sendQueuedRevocations(device);
   await clearAccountData(device);
   await device.writeToken(token);
   await startQueryPersistence();
+  queryClient.setQueryData(meQuery.queryKey, user);
   setSessionToken(token);
 }
 

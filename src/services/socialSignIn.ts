@@ -24,11 +24,11 @@ export async function signInWithProvider(device: Device, providerId: string): Pr
     throw new Error(`authorization with provider ${providerId} failed`, { cause: result });
   }
 
-  const { token } = await completeSocialSignIn({
+  const session = await completeSocialSignIn({
     state: request.state,
     code: result.params.code,
     codeVerifier: request.codeVerifier,
     nonce: config.extraParams.nonce ?? '',
   });
-  await startSession(device, token);
+  await startSession(device, session);
 }

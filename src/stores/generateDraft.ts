@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { onSessionEnd } from '@/api/session';
+import { meQuery } from '@/api/account';
+import { queryClient } from '@/api/queryClient';
+import { useSessionStore } from '@/api/session';
 import { EMPTY_GENERATE_FORM, type GenerateFormValues } from '@/lib/generateForm';
 import { normalizeText } from '@/lib/text';
 
@@ -21,7 +23,20 @@ const useDraftStore = create<DraftState>()(
   }),
 );
 
-onSessionEnd(() => saveDraft(EMPTY_GENERATE_FORM));
+/** The draft of an expired session. It stays in memory until the next sign-in. */
+let expiredDraft: { userId: string; draft: GenerateFormValues } | undefined;
+
+// Unlike an `onSessionEnd` listener, this runs before the cached user is removed.
+useSessionStore.subscribe(({ token, hasExpired }) => {
+  const userId = queryClient.getQueryData(meQuery.queryKey)?.id;
+  if (token === null) {
+    expiredDraft = hasExpired && userId ? { userId, draft: getDraft() } : undefined;
+    saveDraft(EMPTY_GENERATE_FORM);
+  } else if (expiredDraft) {
+    if (expiredDraft.userId === userId) saveDraft(expiredDraft.draft);
+    expiredDraft = undefined;
+  }
+});
 
 /** Reports whether `getDraft` returns the draft that was stored before the app started. */
 export function useIsDraftRestored(): boolean {

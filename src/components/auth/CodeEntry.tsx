@@ -21,8 +21,8 @@ export function CodeEntry({ email }: { email: string }): ReactElement {
   const [code, setCode] = useState('');
   const verification = useMutation({
     mutationFn: async (value: string) => {
-      const { token } = await verifySignInCode(email, value);
-      await startSession(device, token);
+      const session = await verifySignInCode(email, value);
+      await startSession(device, session);
     },
     onSuccess: () => playHaptic('success'),
     onError: (error) => {
