@@ -10,6 +10,7 @@ import {
   failWithNetworkError,
   stubApi,
 } from '@/test';
+import { PRO_ROUTES } from '@/test/generationFixtures';
 
 import { prefetchOfflineData } from './prefetchOfflineData';
 
@@ -74,4 +75,13 @@ it('fetches no thumbnail after an abort', async () => {
   const { api } = await runPrefetch(buildThumbnail(), controller.signal);
 
   expect(api.getRequests(DETAIL_ROUTE)).toHaveLength(0);
+});
+
+it("caches a Pro account's profiles and elements", async () => {
+  stubApi(PRO_ROUTES);
+
+  await prefetchOfflineData(createFakeDevice(), [], new AbortController().signal);
+
+  expect(queryClient.getQueryData(queryKeys.profiles)).toHaveLength(1);
+  expect(queryClient.getQueryData(queryKeys.elements)).toHaveLength(2);
 });

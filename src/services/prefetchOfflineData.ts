@@ -2,6 +2,7 @@ import type { FetchQueryOptions, QueryKey } from '@tanstack/react-query';
 
 import { meQuery, usageQuery } from '@/api/account';
 import { analyticsQuery } from '@/api/analytics';
+import { elementsQuery, profilesQuery } from '@/api/brand';
 import { configQuery } from '@/api/config';
 import { getImageSource } from '@/api/images';
 import { queryClient } from '@/api/queryClient';
@@ -24,6 +25,9 @@ export async function prefetchOfflineData(
     prefetchIfInactive(usageQuery),
     prefetchIfInactive(analyticsQuery),
   ]);
+  if (queryClient.getQueryData(usageQuery.queryKey)?.plan === 'pro') {
+    await Promise.all([prefetchIfInactive(profilesQuery), prefetchIfInactive(elementsQuery)]);
+  }
 
   for (const thumbnail of thumbnails) {
     if (signal.aborted) return;
