@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { OfflinePrefetcher } from '@/components/navigation/OfflinePrefetcher';
 import { FADE_OPTIONS, MODAL_OPTIONS, STACK_OPTIONS } from '@/components/navigation/stackOptions';
+import { useDetachedJobRefresh } from '@/hooks/useDetachedJobRefresh';
 
 const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   generate: MODAL_OPTIONS,
@@ -15,6 +16,8 @@ const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout(): ReactElement {
+  useDetachedJobRefresh();
+
   return (
     <>
       <OfflinePrefetcher />

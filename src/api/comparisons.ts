@@ -4,6 +4,7 @@ import { requestApi, type RequestOptions } from './client';
 import { listCachedDetails } from './grades';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { addCachedGrade } from './thumbnailCache';
 import type { Comparison, ComparisonRequest } from './types';
 
 export async function createComparison(
@@ -16,10 +17,8 @@ export async function createComparison(
     options,
   );
   queryClient.setQueryData(queryKeys.comparisons.detail(comparison.id), comparison);
-  for (const grade of [comparison.gradeA, comparison.gradeB]) {
-    queryClient.setQueryData(queryKeys.grades.detail(grade.id), grade);
-  }
-  void queryClient.invalidateQueries({ queryKey: queryKeys.analytics });
+  addCachedGrade(queryClient, comparison.gradeA);
+  addCachedGrade(queryClient, comparison.gradeB);
   return comparison;
 }
 

@@ -3,7 +3,8 @@ import { queryOptions, useIsMutating, useQuery } from '@tanstack/react-query';
 import { requestApi, type RequestOptions } from './client';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import type { GenerateRequest, Thumbnail, ThumbnailDetail, UnfinishedGeneration } from './types';
+import { addCachedThumbnail } from './thumbnailCache';
+import type { GenerateRequest, Thumbnail, UnfinishedGeneration } from './types';
 
 const POLL_INTERVAL_MS = 3_000;
 
@@ -11,12 +12,6 @@ const generationsQuery = queryOptions({
   queryKey: queryKeys.generations,
   queryFn: ({ signal }) => fetchGenerations(signal),
 });
-
-/** Stores a thumbnail that was just created, so that its screen opens without a request. */
-export function cacheNewThumbnail(thumbnail: Thumbnail): void {
-  const detail: ThumbnailDetail = { ...thumbnail, grades: [], comparisons: [] };
-  queryClient.setQueryData(queryKeys.thumbnails.detail(thumbnail.id), detail);
-}
 
 export async function generateThumbnail(
   body: GenerateRequest,
@@ -27,7 +22,7 @@ export async function generateThumbnail(
     (api) => api.POST('/thumbnails/generate', { params, body }),
     options,
   );
-  cacheNewThumbnail(thumbnail);
+  addCachedThumbnail(queryClient, thumbnail);
   return thumbnail;
 }
 

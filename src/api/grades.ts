@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { requestApi, type RequestOptions } from './client';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { addCachedGrade } from './thumbnailCache';
 import type { Grade, GradeRequest, ThumbnailDetail } from './types';
 
 /** Returns the cached thumbnail details, which include their grades and comparisons. */
@@ -21,8 +22,7 @@ export async function createGrade(
       api.POST('/grades', { params: { header: { 'Idempotency-Key': idempotencyKey } }, body }),
     options,
   );
-  queryClient.setQueryData(queryKeys.grades.detail(grade.id), grade);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.analytics });
+  addCachedGrade(queryClient, grade);
   return grade;
 }
 

@@ -2,7 +2,12 @@ import { buildGrade, buildThumbnail, buildThumbnailDetail } from '@/test';
 
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { listCachedThumbnails, removeCachedThumbnail } from './thumbnailCache';
+import {
+  addCachedGrade,
+  addCachedThumbnail,
+  listCachedThumbnails,
+  removeCachedThumbnail,
+} from './thumbnailCache';
 import type { Thumbnail } from './types';
 
 const older = buildThumbnail({ id: 'older', createdAt: '2027-01-02T00:00:00Z', styleId: 'food' });
@@ -105,5 +110,43 @@ describe('removeCachedThumbnail', () => {
     removeCachedThumbnail(queryClient, 'older');
 
     expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+});
+
+describe('addCachedThumbnail', () => {
+  it.each([
+    ['prepends it to a matching list', {}, [older], [newer, older]],
+    ['skips a list whose filters exclude it', { style: 'food' }, [older], [older]],
+    ['skips a list that already has it', {}, [newer, older], [newer, older]],
+  ])('%s', (_name, filters, items, expectedItems) => {
+    cacheList(filters, items);
+
+    addCachedThumbnail(queryClient, newer);
+
+    expect(queryClient.getQueryData(queryKeys.thumbnails.list(filters))).toMatchObject({
+      pages: [{ items: expectedItems, totalCount: expectedItems.length }],
+    });
+  });
+});
+
+describe('addCachedGrade', () => {
+  const grade = buildGrade({ thumbnailId: older.id });
+
+  it("sets the listed thumbnail's latest grade", () => {
+    cacheList({}, [newer, older]);
+
+    addCachedGrade(queryClient, grade);
+
+    const gradeIds = listCachedThumbnails(queryClient).map(({ latestGrade }) => latestGrade?.id);
+    expect(gradeIds).toEqual([undefined, grade.id]);
+  });
+
+  it('does not repeat a grade that the history already has', () => {
+    const queryKey = queryKeys.thumbnails.detail(older.id);
+    queryClient.setQueryData(queryKey, buildThumbnailDetail({ ...older, grades: [grade] }));
+
+    addCachedGrade(queryClient, grade);
+
+    expect(queryClient.getQueryData(queryKey)).toMatchObject({ grades: [grade] });
   });
 });

@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import type { Thumbnail, ThumbnailDetail, ThumbnailPage, ThumbnailQuery } from './types';
+import type { Grade, Thumbnail, ThumbnailDetail, ThumbnailPage, ThumbnailQuery } from './types';
 
 /** `from` and `to` are inclusive RFC 3339 times. */
 export type ThumbnailFilters = Omit<ThumbnailQuery, 'cursor' | 'limit'>;
@@ -72,18 +72,60 @@ function matchesFilters(thumbnail: Thumbnail, filters: ThumbnailFilters): boolea
   );
 }
 
+/** Stores a thumbnail that was just created, as a detail and at the top of each list that it matches. */
+export function addCachedThumbnail(queryClient: QueryClient, thumbnail: Thumbnail): void {
+  const detail: ThumbnailDetail = { ...thumbnail, grades: [], comparisons: [] };
+  queryClient.setQueryData(queryKeys.thumbnails.detail(thumbnail.id), detail);
+
+  updateCachedLists(queryClient, (pages, filters) =>
+    matchesFilters(thumbnail, filters) && !includesThumbnail(pages, thumbnail.id)
+      ? pages.map((page, index) => ({
+          ...page,
+          items: index === 0 ? [thumbnail, ...page.items] : page.items,
+          totalCount: page.totalCount === undefined ? undefined : page.totalCount + 1,
+        }))
+      : undefined,
+  );
+}
+
+/** Stores a grade that was just created, and makes it the latest of its cached thumbnail. */
+export function addCachedGrade(queryClient: QueryClient, grade: Grade): void {
+  const { id, thumbnailId, overall, letter } = grade;
+  const latestGrade = { id, overall, letter };
+  queryClient.setQueryData(queryKeys.grades.detail(id), grade);
+  queryClient.setQueryData<ThumbnailDetail>(
+    queryKeys.thumbnails.detail(thumbnailId),
+    (detail) =>
+      detail && {
+        ...detail,
+        latestGrade,
+        grades: [grade, ...detail.grades.filter((item) => item.id !== id)],
+      },
+  );
+
+  updateCachedLists(queryClient, (pages) =>
+    includesThumbnail(pages, thumbnailId)
+      ? pages.map((page) => ({
+          ...page,
+          items: page.items.map((item) =>
+            item.id === thumbnailId ? { ...item, latestGrade } : item,
+          ),
+        }))
+      : undefined,
+  );
+}
+
 /** Removes a deleted thumbnail from every cached list, with its cached grades and comparisons. */
 export function removeCachedThumbnail(queryClient: QueryClient, id: string): void {
-  for (const { queryKey, state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKeys.thumbnails.lists })) {
-    // Keeping `updatedAt` stops an old list from outranking a newer response.
-    queryClient.setQueryData<ThumbnailPages>(
-      queryKey,
-      (list) => list && removeFromPages(list, id),
-      { updatedAt: state.dataUpdatedAt },
-    );
-  }
+  updateCachedLists(queryClient, (pages) =>
+    includesThumbnail(pages, id)
+      ? pages.map((page) => ({
+          ...page,
+          items: page.items.filter((item) => item.id !== id),
+          totalCount: page.totalCount && page.totalCount - 1,
+        }))
+      : undefined,
+  );
 
   const detail = queryClient.getQueryData<ThumbnailDetail>(queryKeys.thumbnails.detail(id));
   const queryKeysToRemove = [
@@ -94,15 +136,21 @@ export function removeCachedThumbnail(queryClient: QueryClient, id: string): voi
   queryKeysToRemove.forEach((queryKey) => queryClient.removeQueries({ queryKey }));
 }
 
-/** Returns undefined, which leaves the cache entry untouched, when `list` lacks the thumbnail. */
-function removeFromPages(list: ThumbnailPages, id: string): ThumbnailPages | undefined {
-  if (!list.pages.some((page) => page.items.some((item) => item.id === id))) return undefined;
-  return {
-    ...list,
-    pages: list.pages.map((page) => ({
-      ...page,
-      items: page.items.filter((item) => item.id !== id),
-      totalCount: page.totalCount && page.totalCount - 1,
-    })),
-  };
+/** Replaces each cached list's pages with the result of `update`, unless that is undefined. */
+function updateCachedLists(
+  queryClient: QueryClient,
+  update: (pages: ThumbnailPage[], filters: ThumbnailFilters) => ThumbnailPage[] | undefined,
+): void {
+  for (const [queryKey, list] of queryClient.getQueriesData<ThumbnailPages>({
+    queryKey: queryKeys.thumbnails.lists,
+  })) {
+    const pages = list && update(list.pages, queryKey.at(-1) as ThumbnailFilters);
+    // Keeping `updatedAt` stops an old list from outranking a newer response.
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+    if (pages) queryClient.setQueryData(queryKey, { ...list, pages }, { updatedAt });
+  }
+}
+
+function includesThumbnail(pages: ThumbnailPage[], id: string): boolean {
+  return pages.some((page) => page.items.some((item) => item.id === id));
 }

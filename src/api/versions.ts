@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { requestApi } from './client';
-import { cacheNewThumbnail } from './generations';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { addCachedThumbnail } from './thumbnailCache';
 import type { Thumbnail, VersionRequest } from './types';
 
 interface VersionVariables extends VersionRequest {
@@ -17,7 +17,7 @@ export function useCreateVersion(): UseMutationResult<Thumbnail, Error, VersionV
       requestApi((api) =>
         api.POST('/thumbnails/{id}/versions', { params: { path: { id: thumbnailId } }, body }),
       ),
-    onSuccess: cacheNewThumbnail,
+    onSuccess: (thumbnail) => addCachedThumbnail(queryClient, thumbnail),
     // After a lost response the version may exist, so the lists refresh on failure too.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.thumbnails.lists }),
   });

@@ -1,29 +1,38 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { refreshAccount } from '@/api/account';
 import { ApiError, getErrorCode } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import { queryKeys } from '@/api/queryKeys';
 import type { JobStage } from '@/api/types';
-import { describeAIError, type AIFailure } from '@/lib/aiFailure';
+import { describeAIError, summarizeAIFailure, type AIFailure } from '@/lib/aiFailure';
 import type { QuotaName } from '@/lib/quota';
 import {
   getIdempotencyKey,
   isProvenUncharged,
+  isResultDeleted,
   openQuotaPaywall,
+  refreshJobQueries,
   releaseIdempotencyKey,
   sendAIRequest,
   type SendAIRequest,
 } from '@/services/aiRequest';
 import { incrementCachedUsage, recordInitialUsage } from '@/services/cachedUsage';
+import { showToast } from '@/stores/toast';
 
 import { useJobEvents } from './useJobEvents';
+
+const READY_MESSAGES: Record<QuotaName, string> = {
+  generations: 'Your thumbnail is ready in the gallery',
+  gradings: 'Your grade is ready in the gallery',
+  comparisons: 'Your comparison is ready in the gallery',
+};
 
 interface Options<Body, Result> {
   quota: QuotaName;
   send: SendAIRequest<Body, Result>;
-  /** Runs only while the component is mounted. */
+  /** Runs only while the component is mounted. Without it or the screen's focus, a toast shows. */
   onSuccess?: (result: Result) => void;
 }
 
@@ -51,6 +60,7 @@ export function useAIRequest<Body, Result>({
   send,
   onSuccess,
 }: Options<Body, Result>): AIRequest<Body> {
+  const navigation = useNavigation();
   const [stage, setStage] = useState<JobStage>('queued');
   // A ref, because a second tap can arrive before the first one has rendered.
   const runningKey = useRef<string | null>(null);
@@ -63,6 +73,14 @@ export function useAIRequest<Body, Result>({
     onSuccess: (_result, { idempotencyKey }) => {
       incrementCachedUsage(quota, idempotencyKey);
       releaseIdempotencyKey(idempotencyKey);
+      if (!onSuccess || !navigation.isFocused()) showToast(READY_MESSAGES[quota]);
+    },
+    onError: (cause, { idempotencyKey }) => {
+      // Home reports a failed generation, and Welcome an ended session.
+      const isReported = quota === 'generations' || getErrorCode(cause) === 'unauthorized';
+      if (!isReported && !navigation.isFocused()) {
+        showToast(summarizeAIFailure(quota, createFailure(quota, cause, idempotencyKey)), 'error');
+      }
     },
     onSettled: refreshAffectedQueries,
   });
@@ -77,11 +95,15 @@ export function useAIRequest<Body, Result>({
     mutation.mutate({ body, idempotencyKey }, { onSuccess, onError: handleError });
   }
 
-  function handleError(cause: Error): void {
+  function handleError(cause: Error, { body, idempotencyKey }: Attempt<Body>): void {
     runningKey.current = null;
     if (getErrorCode(cause) === 'quota_exceeded') {
       mutation.reset();
       openQuotaPaywall(quota);
+    } else if (isResultDeleted(cause, idempotencyKey)) {
+      // The server would answer this key with 404 for as long as it keeps the job.
+      releaseIdempotencyKey(idempotencyKey);
+      start(body);
     }
   }
 
@@ -135,10 +157,9 @@ function createFailure(quota: QuotaName, error: Error, idempotencyKey: string): 
 
 /** Starts the refetches without awaiting them, so that they do not delay the result. */
 function refreshAffectedQueries(_result: unknown, error: Error | null): void {
-  void refreshAccount();
-  const brandKeys =
-    getErrorCode(error) === 'not_found' ? [queryKeys.profiles, queryKeys.elements] : [];
-  for (const queryKey of [queryKeys.generations, queryKeys.thumbnails.all, ...brandKeys]) {
-    void queryClient.invalidateQueries({ queryKey });
+  refreshJobQueries();
+  if (getErrorCode(error) === 'not_found') {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.profiles });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.elements });
   }
 }

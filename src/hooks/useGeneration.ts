@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-
 import { generateThumbnail, isPending, useUnfinishedGenerations } from '@/api/generations';
 import type { GenerateRequest, Thumbnail } from '@/api/types';
 import { isSameRequest } from '@/lib/generateForm';
@@ -7,7 +5,6 @@ import { getStepIndex } from '@/lib/generationStages';
 import { playHaptic } from '@/lib/haptics';
 import type { AIRequestOptions } from '@/services/aiRequest';
 import { clearGeneratedDraft } from '@/stores/generateDraft';
-import { showToast } from '@/stores/toast';
 
 import { useAIRequest, type AIRequest } from './useAIRequest';
 
@@ -17,7 +14,6 @@ export interface Generation extends AIRequest<GenerateRequest> {
 
 /** Runs a generation. A toast reports the result unless `onSuccess` is there to show it. */
 export function useGeneration(onSuccess?: (thumbnail: Thumbnail) => void): Generation {
-  const navigation = useNavigation();
   const unfinishedGenerations = useUnfinishedGenerations();
   const request = useAIRequest({ quota: 'generations', send: sendRequest, onSuccess });
 
@@ -25,9 +21,6 @@ export function useGeneration(onSuccess?: (thumbnail: Thumbnail) => void): Gener
     const thumbnail = await generateThumbnail(body, options);
     clearGeneratedDraft(body.title);
     playHaptic('success');
-    if (!onSuccess || !navigation.isFocused()) {
-      showToast('Your thumbnail is ready in the gallery', 'success');
-    }
     return thumbnail;
   }
 

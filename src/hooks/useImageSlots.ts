@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { cacheNewThumbnail } from '@/api/generations';
 import { queryKeys } from '@/api/queryKeys';
+import { addCachedThumbnail } from '@/api/thumbnailCache';
 import type { PlatformId, Thumbnail } from '@/api/types';
 import type { PickedImage } from '@/device';
 import type { ImageSelection } from '@/lib/imageSelection';
@@ -50,7 +50,7 @@ export function useImageSlots(initialThumbnails: (Thumbnail | undefined)[]): Ima
     setSelections((current) =>
       current.map((item) => (item?.image === image ? { image, thumbnail } : item)),
     );
-    cacheNewThumbnail(thumbnail);
+    addCachedThumbnail(queryClient, thumbnail);
     void queryClient.invalidateQueries({ queryKey: queryKeys.thumbnails.lists });
     return thumbnail;
   }

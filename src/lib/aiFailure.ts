@@ -1,6 +1,6 @@
 import { describeError, type ErrorDescription } from '@/api/errors';
 
-import type { QuotaName } from './quota';
+import { QUOTA_UNITS, type QuotaName } from './quota';
 
 export interface AIFailure extends ErrorDescription {
   /** True only when the server's answer proves that no quota was used. */
@@ -63,4 +63,10 @@ export function describeAIError(quota: QuotaName, error: unknown): ErrorDescript
     ...SHARED_TEXTS[description.code],
     ...TEXTS_BY_QUOTA[quota][description.code],
   };
+}
+
+/** Returns the reason for `failure` and its cost, for a notice or a toast. */
+export function summarizeAIFailure(quota: QuotaName, { title, isUncharged }: AIFailure): string {
+  const reason = title.replace(/\.?$/, '.');
+  return isUncharged ? `${reason} This didn't use a ${QUOTA_UNITS[quota]}.` : reason;
 }

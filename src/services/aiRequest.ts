@@ -2,8 +2,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 
+import { refreshAccount } from '@/api/account';
 import type { RequestOptions } from '@/api/client';
 import { ApiError, getErrorCode } from '@/api/errors';
+import { queryClient } from '@/api/queryClient';
+import { queryKeys } from '@/api/queryKeys';
 import { onSessionEnd } from '@/api/session';
 import type { QuotaName } from '@/lib/quota';
 
@@ -49,6 +52,18 @@ export function releaseIdempotencyKey(releasedKey: string): void {
 
 export function openQuotaPaywall(quota: QuotaName): void {
   router.navigate({ pathname: '/paywall', params: { reason: quota } });
+}
+
+/** Starts a refetch of everything that a finished job can change. */
+export function refreshJobQueries(): void {
+  void refreshAccount();
+  void queryClient.invalidateQueries({ queryKey: queryKeys.generations });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.thumbnails.all });
+}
+
+/** Reports whether `error` can mean that an unanswered attempt's result has since been deleted. */
+export function isResultDeleted(error: unknown, idempotencyKey: string): boolean {
+  return getErrorCode(error) === 'not_found' && unansweredKeys.has(idempotencyKey);
 }
 
 /** Reports whether `error` proves that the request with `idempotencyKey` used no quota. */

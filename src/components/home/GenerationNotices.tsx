@@ -16,7 +16,7 @@ import { QuotaButton } from '@/components/ai/QuotaButton';
 import { QuotaCaption } from '@/components/ai/QuotaCaption';
 import { Button, ButtonRow, Card, FadeIn, Icon, ProgressBar, Text } from '@/components/ui';
 import { useGeneration } from '@/hooks/useGeneration';
-import { describeAIError, type AIFailure } from '@/lib/aiFailure';
+import { describeAIError, summarizeAIFailure, type AIFailure } from '@/lib/aiFailure';
 import { createGenerateHref } from '@/lib/generateForm';
 import { getStepIndex, getStepLabels } from '@/lib/generationStages';
 import { colors, spacing } from '@/theme';
@@ -94,7 +94,6 @@ interface FailureNoticeProps {
 function FailureNotice({ generation, failure, onRetry }: FailureNoticeProps): ReactElement {
   const isOnline = useIsOnline();
   const { request, thumbnailId } = generation;
-  const reason = failure.title.replace(/\.?$/, '.');
 
   function openForm(): void {
     void dismissGeneration(thumbnailId);
@@ -109,9 +108,7 @@ function FailureNotice({ generation, failure, onRetry }: FailureNoticeProps): Re
           <Text variant="label" numberOfLines={1}>
             {request.title}
           </Text>
-          <Text variant="bodySmall">
-            {failure.isUncharged ? `${reason} This didn't use a generation.` : reason}
-          </Text>
+          <Text variant="bodySmall">{summarizeAIFailure('generations', failure)}</Text>
         </View>
       </View>
       <ButtonRow>

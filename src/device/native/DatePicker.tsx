@@ -25,7 +25,6 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       {...handlers}
       accessibilityLabel={props.label}
       value={props.value}
-
       maximumDate={props.maximumDate}
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
