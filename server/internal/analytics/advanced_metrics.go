@@ -29,13 +29,6 @@ type AdvancedMetrics struct {
 	WeakestCriteria      []CriterionAverage
 }
 
-// GroupAverage is the mean overall score of one platform's or one style's grades.
-type GroupAverage struct {
-	ID         string
-	Average    int
-	GradeCount int
-}
-
 // MonthlyActivity counts what was created in the calendar month that begins at Start.
 type MonthlyActivity struct {
 	Start          time.Time
@@ -56,21 +49,13 @@ func queryAdvancedMetrics(tx *gorm.DB, userID uuid.UUID, now time.Time) (*Advanc
 	if metrics.WinRate, metrics.GradedThumbnailCount, err = queryWinRate(tx, userID); err != nil {
 		return nil, fmt.Errorf("query win rate: %w", err)
 	}
-	userGrades := tx.Table("grades").Where("grades.user_id = ?", userID).Session(&gorm.Session{})
-	platformTotals := tx.Table("(?) AS totals", selectTotals(userGrades, "platform"))
-	if metrics.Platforms, err = queryGroupAverages(platformTotals, "platform"); err != nil {
-		return nil, fmt.Errorf("query platform averages: %w", err)
-	}
-	// Totaling first joins each thumbnail once, and user_id and status let the gallery index alone supply the styles.
-	styleTotals := tx.Table("(?) AS totals", selectTotals(userGrades, "thumbnail_id")).
-		Joins("JOIN thumbnails ON id = thumbnail_id AND user_id = ? AND status = 'ready' AND style_id <> ''", userID)
-	if metrics.Styles, err = queryGroupAverages(styleTotals, "style_id"); err != nil {
-		return nil, fmt.Errorf("query style averages: %w", err)
+	if metrics.Platforms, metrics.Styles, err = queryBreakdowns(tx, userID); err != nil {
+		return nil, fmt.Errorf("query breakdowns: %w", err)
 	}
 	if metrics.MonthlyActivity, err = queryMonthlyActivity(tx, userID, now); err != nil {
 		return nil, fmt.Errorf("query monthly activity: %w", err)
 	}
-	if metrics.WeakestCriteria, err = queryWeakestCriteria(userGrades); err != nil {
+	if metrics.WeakestCriteria, err = queryWeakestCriteria(tx, userID); err != nil {
 		return nil, fmt.Errorf("query weakest criteria: %w", err)
 	}
 	return &metrics, nil
@@ -84,19 +69,6 @@ func queryWinRate(tx *gorm.DB, userID uuid.UUID) (winRate float64, gradedThumbna
 			ORDER BY thumbnail_id, `+grade.NewestFirst+`
 		) AS latest_grades`, grade.MinWinningScore, userID).Row().Scan(&winRate, &gradedThumbnailCount)
 	return winRate, gradedThumbnailCount, err
-}
-
-func selectTotals(grades *gorm.DB, groupColumn string) *gorm.DB {
-	return grades.Select(groupColumn + ", sum(overall)::int AS score_sum, count(*)::int AS score_count").Group(groupColumn)
-}
-
-// queryGroupAverages reads rows that have the columns of selectTotals.
-func queryGroupAverages(totals *gorm.DB, groupColumn string) ([]GroupAverage, error) {
-	const average = "sum(score_sum)::numeric / sum(score_count)"
-	var averages []GroupAverage
-	err := totals.Select(groupColumn + " AS id, round(" + average + ")::int AS average, sum(score_count) AS grade_count").
-		Group(groupColumn).Order(average + " DESC, " + groupColumn).Scan(&averages).Error
-	return averages, err
 }
 
 func queryMonthlyActivity(tx *gorm.DB, userID uuid.UUID, now time.Time) ([]MonthlyActivity, error) {
@@ -122,9 +94,9 @@ func calculateMonthStart(now time.Time, monthOffset int) time.Time {
 }
 
 // queryWeakestCriteria orders the criteria by their unrounded means, lowest first.
-func queryWeakestCriteria(userGrades *gorm.DB) ([]CriterionAverage, error) {
+func queryWeakestCriteria(tx *gorm.DB, userID uuid.UUID) ([]CriterionAverage, error) {
 	var recentScores []grade.Scores
-	err := userGrades.Model(&grade.Grade{}).Order(grade.NewestFirst).Limit(recentGradeCount).Find(&recentScores).Error
+	err := tx.Model(&grade.Grade{}).Order(grade.NewestFirst).Limit(recentGradeCount).Find(&recentScores, "user_id = ?", userID).Error
 	if err != nil || len(recentScores) == 0 {
 		return nil, err
 	}

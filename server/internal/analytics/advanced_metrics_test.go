@@ -64,6 +64,31 @@ func TestStyleBreakdownOmitsThumbnailsWithoutStyle(t *testing.T) {
 	}, f.GetAnalytics("").AdvancedMetrics.Styles)
 }
 
+func TestBreakdownIsOrderedByUnroundedMeanAndThenByID(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.insertThumbnail("youtube", "gaming", 70)
+	f.insertThumbnail("youtube", "food", 70)
+	f.insertThumbnail("youtube", "vlog", 70, 70, 71)
+
+	assert.Equal(t, []api.StyleAverage{
+		{StyleID: "vlog", Average: 70, GradeCount: 3},
+		{StyleID: "food", Average: 70, GradeCount: 1},
+		{StyleID: "gaming", Average: 70, GradeCount: 1},
+	}, f.GetAnalytics("").AdvancedMetrics.Styles)
+}
+
+func TestStyleBreakdownIncludesGradesStoredBeforeItsMigration(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.runMigration("000004_grade_styles.down.sql")
+	f.insertThumbnail("youtube", "vlog", 70)
+
+	f.runMigration("000004_grade_styles.up.sql")
+
+	assert.Equal(t, []api.StyleAverage{{StyleID: "vlog", Average: 70, GradeCount: 1}}, f.GetAnalytics("").AdvancedMetrics.Styles)
+}
+
 func TestMonthlyActivityFollowsTimeZone(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

@@ -16,6 +16,7 @@ import (
 	"thumbstamp/server/internal/job"
 	"thumbstamp/server/internal/plan"
 	"thumbstamp/server/internal/thumbnail"
+	"thumbstamp/server/migrations"
 	"thumbstamp/server/test/apitest"
 	"thumbstamp/server/test/fake"
 )
@@ -50,6 +51,13 @@ func (f fixture) insertThumbnail(platform, styleID string, overallScores ...int)
 func (f fixture) insertGrade(request grade.Request, scores fake.Scores) {
 	f.t.Helper()
 	require.NoError(f.t, grade.Insert(f.server.DB, grade.New(uuid.New(), f.User.ID, request, scores.CreateAssessment())))
+}
+
+func (f fixture) runMigration(fileName string) {
+	f.t.Helper()
+	statements, err := migrations.Files.ReadFile(fileName)
+	require.NoError(f.t, err)
+	require.NoError(f.t, f.server.DB.Exec(string(statements)).Error)
 }
 
 func listOverallScores(trend []api.TrendPoint) []int {
