@@ -2,10 +2,11 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { FontScaleContext, Icon, Text, Touchable } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 import { DevPanel } from '../panel/DevPanel';
+import { FontScalePicker, useStoredFontScale } from '../panel/FontScalePicker';
 import { PhotoAccessSwitch } from '../panel/PhotoAccessSwitch';
 
 const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -14,16 +15,17 @@ const MAX_HOME_BUTTON_HEIGHT = 667;
 /** A phone's multiline field grows with its text; a browser's has a fixed number of rows. */
 const GROWING_FIELD_CSS = 'textarea { field-sizing: content }';
 
-/** Gives the browser a phone's safe area, status bar, home indicator and text fields. */
+/** Gives the browser a phone's safe area, status bar, home indicator, text size and text fields. */
 export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const [fontScale, setFontScale] = useStoredFontScale();
   const { height } = useWindowDimensions();
   const insets = height > MAX_HOME_BUTTON_HEIGHT ? NOTCHED_INSETS : HOME_BUTTON_INSETS;
 
   return (
     <SafeAreaInsetsContext value={insets}>
       <style>{GROWING_FIELD_CSS}</style>
-      {children}
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
       <View style={[styles.statusBar, { height: insets.top }]}>
         <View aria-hidden style={styles.clock}>
           <Text variant="label">9:41</Text>
@@ -46,6 +48,7 @@ export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
       </View>
       {insets.bottom > 0 && <View style={styles.homeIndicator} />}
       <DevPanel visible={isPanelOpen} onClose={() => setIsPanelOpen(false)}>
+        <FontScalePicker value={fontScale} onChange={setFontScale} />
         <PhotoAccessSwitch />
       </DevPanel>
     </SafeAreaInsetsContext>

@@ -6,7 +6,12 @@ import { configureAI } from './devServer';
 const PREVIEW_ORIGIN = 'http://localhost:8081';
 export const API_ORIGIN = 'http://localhost:8080';
 
-export const test = base.extend({
+const FONT_SCALE_KEY = 'thumbstamp.fontScale';
+
+export const test = base.extend<{ fontScale: number }>({
+  /** The simulated system text size. */
+  fontScale: [Number(process.env.FONT_SCALE ?? 1), { option: true }],
+
   baseURL: PREVIEW_ORIGIN,
 
   launchOptions: [
@@ -20,12 +25,16 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  page: async ({ page }, use) => {
+  page: async ({ page, fontScale }, use) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
     // setOffline does not reliably fire navigator.connection's event. Without that object, NetInfo
     // listens to the window's online and offline events.
     await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'connection'));
+    await page.addInitScript(
+      ({ key, value }) => location.protocol === 'http:' && sessionStorage.setItem(key, value),
+      { key: FONT_SCALE_KEY, value: String(fontScale) },
+    );
     await configureAI();
 
     await use(page);

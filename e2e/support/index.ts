@@ -6,3 +6,4 @@ export { configureAI, getAICallCounts, getApiUrl, getSignInCode, setPlan } from 
 export { API_ORIGIN, test } from './fixtures';
 export { createPng, LOGO_SVG, pickImage, type ImageFile } from './images';
 export { captureScreen } from './screenshot';
+export { findTextLayoutDefects } from './textLayout';

@@ -16,7 +16,8 @@ export async function captureScreen(page: Page, name: string, options: { height?
   if (options.height) await page.setViewportSize({ ...viewport, height: options.height });
   await page.evaluate(() => document.fonts.ready);
 
-  const directory = `screenshots/${viewport.width}x${viewport.height}`;
+  const suffix = process.env.FONT_SCALE ? `-font-scale-${process.env.FONT_SCALE}` : '';
+  const directory = `screenshots/${viewport.width}x${viewport.height}${suffix}`;
   let previous: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
     await page.waitForTimeout(POLL_INTERVAL_MS);

@@ -30,7 +30,12 @@ export function ProgressChecklist({ steps, activeIndex }: ProgressChecklistProps
         <View key={step} style={styles.row}>
           <View style={styles.marker}>
             {index < activeIndex && (
-              <Icon name="checkmark-circle" size={MARKER_SIZE} color="success" />
+              <Icon
+                name="checkmark-circle"
+                size={MARKER_SIZE}
+                color="success"
+                allowFontScaling={false}
+              />
             )}
             {index === activeIndex && <ActiveMarker />}
             {index > activeIndex && <View style={styles.ring} />}

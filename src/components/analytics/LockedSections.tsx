@@ -4,7 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AdvancedMetrics } from '@/api/types';
-import { LockedState } from '@/components/ui';
+import { FontScaleContext, LockedState } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 import { AdvancedSections } from './AdvancedSections';
@@ -43,7 +43,9 @@ export function LockedSections(): ReactElement {
     <View style={styles.container}>
       <View aria-hidden style={styles.preview}>
         <BlurTargetView ref={blurTarget} style={styles.blurTarget}>
-          <AdvancedSections metrics={SAMPLE_METRICS} />
+          <FontScaleContext value={1}>
+            <AdvancedSections metrics={SAMPLE_METRICS} />
+          </FontScaleContext>
         </BlurTargetView>
         <BlurView
           blurTarget={blurTarget}

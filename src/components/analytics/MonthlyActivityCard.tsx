@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MonthlyActivity } from '@/api/types';
-import { REDUCED_FONT_SCALE, Text } from '@/components/ui';
+import { ProgressBar, Text, useFontScale, useIsLargeText } from '@/components/ui';
 import { formatCount } from '@/lib/format';
 import { colors, radii, spacing } from '@/theme';
 
@@ -12,9 +12,11 @@ import { ChartCard } from './ChartCard';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 2;
+/** The width of a three-digit count at the default text size. */
+const COUNT_WIDTH = 22;
 const SERIES = [
-  { key: 'thumbnailCount', label: 'Thumbnails', color: colors.accent },
-  { key: 'gradeCount', label: 'Grades', color: colors.neutralFill },
+  { key: 'thumbnailCount', label: 'Thumbnails', color: 'accent' },
+  { key: 'gradeCount', label: 'Grades', color: 'neutralFill' },
 ] as const;
 
 function formatMonth(month: string, pattern: string): string {
@@ -26,40 +28,31 @@ function summarizeMonth({ month, thumbnailCount, gradeCount }: MonthlyActivity):
   return `${formatMonth(month, 'MMMM')}: ${counts}`;
 }
 
+/** A bar chart with a column for each month, or a row for each when the text is large. */
 export function MonthlyActivityCard({ months }: { months: MonthlyActivity[] }): ReactElement {
+  const isLargeText = useIsLargeText();
   const maxCount = Math.max(1, ...months.flatMap((month) => SERIES.map(({ key }) => month[key])));
+  const MonthBars = isLargeText ? MonthRow : MonthColumn;
 
   return (
     <ChartCard title="Monthly activity">
-      <View style={styles.chart}>
+      <View style={isLargeText ? styles.rows : styles.columns}>
         {months.map((activity) => (
           <View
             key={activity.month}
             accessible
             role="img"
             aria-label={summarizeMonth(activity)}
-            style={styles.month}
+            style={!isLargeText && styles.column}
           >
-            <View style={styles.bars}>
-              {SERIES.map(({ key, color }) => (
-                <ActivityBar key={key} count={activity[key]} maxCount={maxCount} color={color} />
-              ))}
-            </View>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-            >
-              {formatMonth(activity.month, 'MMM')}
-            </Text>
+            <MonthBars activity={activity} maxCount={maxCount} />
           </View>
         ))}
       </View>
       <View aria-hidden style={styles.legend}>
         {SERIES.map(({ key, label, color }) => (
-          <View key={key} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+          <View key={key} style={styles.line}>
+            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>
@@ -70,39 +63,71 @@ export function MonthlyActivityCard({ months }: { months: MonthlyActivity[] }): 
   );
 }
 
-interface ActivityBarProps {
-  count: number;
+interface MonthBarsProps {
+  activity: MonthlyActivity;
   maxCount: number;
-  color: string;
 }
 
-function ActivityBar({ count, maxCount, color }: ActivityBarProps): ReactElement {
-  const height = Math.max(MIN_BAR_HEIGHT, (count / maxCount) * MAX_BAR_HEIGHT);
+function MonthColumn({ activity, maxCount }: MonthBarsProps): ReactElement {
   return (
-    <View style={styles.barColumn}>
-      {count > 0 && (
-        <Text variant="captionStrong" allowFontScaling={false} style={styles.count}>
-          {count}
-        </Text>
-      )}
-      <View style={[styles.bar, { height, backgroundColor: count > 0 ? color : colors.track }]} />
-    </View>
+    <>
+      <View style={styles.bars}>
+        {SERIES.map(({ key, color }) => {
+          const count = activity[key];
+          const height = Math.max(MIN_BAR_HEIGHT, (count / maxCount) * MAX_BAR_HEIGHT);
+          const backgroundColor = colors[count > 0 ? color : 'track'];
+          return (
+            <View key={key} style={styles.barColumn}>
+              {count > 0 && (
+                <Text variant="captionStrong" style={styles.count}>
+                  {count}
+                </Text>
+              )}
+              <View style={[styles.bar, { height, backgroundColor }]} />
+            </View>
+          );
+        })}
+      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {formatMonth(activity.month, 'MMM')}
+      </Text>
+    </>
+  );
+}
+
+function MonthRow({ activity, maxCount }: MonthBarsProps): ReactElement {
+  const minWidth = COUNT_WIDTH * useFontScale();
+
+  return (
+    <>
+      <Text variant="bodySmall">{formatMonth(activity.month, 'MMMM')}</Text>
+      {SERIES.map(({ key, color }) => (
+        <View key={key} style={styles.line}>
+          <ProgressBar value={activity[key] / maxCount} color={color} style={styles.rowBar} />
+          <Text variant="captionStrong" align="right" style={{ minWidth }}>
+            {activity[key]}
+          </Text>
+        </View>
+      ))}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-end' },
-  month: { flex: 1, gap: spacing.xs },
+  columns: { flexDirection: 'row', alignItems: 'flex-end' },
+  column: { flex: 1, gap: spacing.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 2 },
   barColumn: { alignItems: 'center' },
   count: { fontSize: 10 },
   bar: { width: 14, borderTopLeftRadius: radii.image, borderTopRightRadius: radii.image },
+  rows: { gap: spacing.sm },
+  rowBar: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.lg,
   },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
 });

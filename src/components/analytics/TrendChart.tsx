@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { TrendPoint } from '@/api/types';
-import { REDUCED_FONT_SCALE, Text } from '@/components/ui';
+import { Text, useFontScale } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import {
   calculateTrendLayout,
@@ -17,11 +17,14 @@ import { colors, radii, spacing } from '@/theme';
 import { TrendPlot } from './TrendPlot';
 
 const CHART_HEIGHT = 144;
-const PLOT_INSET = { left: 32, right: 8, top: 12, bottom: 6 };
+const PLOT_INSET = { right: 8, top: 12, bottom: 10 };
+/** At the default text size. */
+const SCORE_AXIS_WIDTH = 32;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A line chart whose points are selected by a tap, a horizontal drag or a screen reader. */
 export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactElement {
+  const axisWidth = SCORE_AXIS_WIDTH * useFontScale();
   const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState<TrendPoint>();
   // The latest point is selected by default, and again when a refresh replaces the selected one.
@@ -31,9 +34,9 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
   const selectedLabel = selectedPoint && formatTrendPoint(selectedPoint);
 
   const area = {
-    left: PLOT_INSET.left,
+    left: axisWidth,
     top: PLOT_INSET.top,
-    width: width - PLOT_INSET.left - PLOT_INSET.right,
+    width: width - axisWidth - PLOT_INSET.right,
     height: CHART_HEIGHT - PLOT_INSET.top - PLOT_INSET.bottom,
   };
   const layout = calculateTrendLayout(trend, area);
@@ -66,15 +69,9 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {/* The spacers keep the tooltip above the selected point and inside the chart. */}
-        <View style={styles.tooltipRow}>
+        <View style={[styles.tooltipRow, { paddingLeft: axisWidth - PLOT_INSET.right }]}>
           <View style={{ flexGrow: selectedFraction }} />
-          <Text
-            variant="captionStrong"
-            color="textInverse"
-            numberOfLines={1}
-            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-            style={styles.tooltip}
-          >
+          <Text variant="captionStrong" color="textInverse" style={styles.tooltip}>
             {selectedLabel}
           </Text>
           <View style={{ flexGrow: 1 - selectedFraction }} />
@@ -90,14 +87,9 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
             />
           )}
         </View>
-        <View style={styles.dateAxis}>
+        <View style={[styles.dateAxis, { paddingLeft: axisWidth }]}>
           {formatTrendPeriod(trend).map((label, index) => (
-            <Text
-              key={index}
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-            >
+            <Text key={index} variant="caption" color="textSecondary" style={styles.date}>
               {label}
             </Text>
           ))}
@@ -108,18 +100,20 @@ export function TrendChart({ trend }: { trend: readonly TrendPoint[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  tooltipRow: { flexDirection: 'row', paddingLeft: PLOT_INSET.left - PLOT_INSET.right },
+  tooltipRow: { flexDirection: 'row' },
   tooltip: {
+    flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.image,
     backgroundColor: colors.inverseSurface,
   },
+  date: { flexShrink: 1 },
   plot: { height: CHART_HEIGHT },
   dateAxis: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingLeft: PLOT_INSET.left,
+    columnGap: spacing.md,
     paddingRight: PLOT_INSET.right,
   },
 });

@@ -2,12 +2,14 @@ import { Fragment, type ReactElement } from 'react';
 import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 
 import { HIGH_SCORE_THRESHOLD } from '@/lib/scores';
+import { useFontScale } from '@/components/ui';
 import type { PlotArea, TrendLayout } from '@/lib/trend';
 import { colors, fontFamilies } from '@/theme';
 
 /** With less space between points, their markers would merge, so they are omitted. */
 const MIN_MARKER_INTERVAL = 12;
 const AXIS_LABEL_OFFSET = 10;
+const AXIS_FONT_SIZE = 11;
 
 interface TrendPlotProps {
   layout: TrendLayout;
@@ -25,6 +27,7 @@ export function TrendPlot({
   width,
   height,
 }: TrendPlotProps): ReactElement {
+  const axisFontSize = AXIS_FONT_SIZE * useFontScale();
   const right = area.left + area.width;
   const bottom = area.top + area.height;
   const linePoints = points.map(({ x, y }) => `${x},${y}`).join(' ');
@@ -54,10 +57,10 @@ export function TrendPlot({
             />
             <SvgText
               x={area.left - AXIS_LABEL_OFFSET}
-              y={y + 4}
+              y={y + axisFontSize / 3}
               textAnchor="end"
               fontFamily={isThreshold ? fontFamilies.semiBold : fontFamilies.regular}
-              fontSize={11}
+              fontSize={axisFontSize}
               fill={isThreshold ? colors.success : colors.textSecondary}
             >
               {score}

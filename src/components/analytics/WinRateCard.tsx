@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Card, Text } from '@/components/ui';
+import { Card, Text, useIconScale } from '@/components/ui';
 import { formatCount } from '@/lib/format';
 import { HIGH_SCORE_THRESHOLD } from '@/lib/scores';
 import { colors, spacing } from '@/theme';
@@ -26,6 +26,7 @@ interface WinRateCardProps {
 }
 
 export function WinRateCard({ winRate, gradedThumbnailCount }: WinRateCardProps): ReactElement {
+  const ringSize = RING_SIZE * useIconScale();
   const percent = Math.round(winRate * 100);
   const winCount = Math.round(winRate * gradedThumbnailCount);
   const ratio = `${winCount} of ${formatCount(gradedThumbnailCount, 'thumbnail')}`;
@@ -37,9 +38,9 @@ export function WinRateCard({ winRate, gradedThumbnailCount }: WinRateCardProps)
       aria-label={`Win rate ${percent}%: ${ratio} scored ${HIGH_SCORE_THRESHOLD} or more`}
       style={styles.card}
     >
-      <View style={styles.ring}>
+      <View style={[styles.ring, { width: ringSize, height: ringSize }]}>
         <View style={styles.arc}>
-          <Svg width={RING_SIZE} height={RING_SIZE}>
+          <Svg width={ringSize} height={ringSize} viewBox={`0 0 ${RING_SIZE} ${RING_SIZE}`}>
             <Circle {...RING} stroke={colors.track} />
             {winRate > 0 && (
               <Circle
@@ -51,7 +52,7 @@ export function WinRateCard({ winRate, gradedThumbnailCount }: WinRateCardProps)
             )}
           </Svg>
         </View>
-        <Text variant="scoreSmall" allowFontScaling={false}>{`${percent}%`}</Text>
+        <Text variant="scoreSmall">{`${percent}%`}</Text>
       </View>
       <Text variant="label">Win rate</Text>
       <Text variant="caption" color="textSecondary" align="center">
@@ -64,8 +65,6 @@ export function WinRateCard({ winRate, gradedThumbnailCount }: WinRateCardProps)
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', padding: spacing.md },
   ring: {
-    width: RING_SIZE,
-    height: RING_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.xs,

@@ -6,7 +6,7 @@ import type { StyleId } from '@/api/types';
 import { STYLE_TILES } from '@/components/generate/styleTiles';
 import { GradeBadge } from '@/components/score';
 import { ThumbnailFrame } from '@/components/thumbnail';
-import { FadeIn } from '@/components/ui';
+import { FadeIn, useFontScale } from '@/components/ui';
 
 const DESIGN_WIDTH = 390;
 const DESIGN_HEIGHT = 320;
@@ -17,7 +17,8 @@ const MAX_SCALE = 1.1;
 
 /** Three sample thumbnails, scaled so that the form below stays in view on a small phone. */
 export function WelcomeCollage(): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const heightScale = Math.max((height - RESERVED_HEIGHT * fontScale) / DESIGN_HEIGHT, MIN_SCALE);
   const scale = Math.min(width / DESIGN_WIDTH, heightScale, MAX_SCALE);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSessionStore } from '@/api/session';
-import { Notice, Text, UnderlinedTitle } from '@/components/ui';
+import { Notice, Text, UnderlinedTitle, useFontScale } from '@/components/ui';
 import { spacing } from '@/theme';
 
 /** Below this width, relative to the text size, the name or the tagline would wrap. */
@@ -11,7 +11,8 @@ const MIN_REGULAR_WIDTH = 360;
 /** The app's name, above its tagline or the reason that the user must sign in again. */
 export function WelcomeHeading(): ReactElement {
   const hasExpired = useSessionStore((state) => state.hasExpired);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
 
   return (

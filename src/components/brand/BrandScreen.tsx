@@ -10,6 +10,7 @@ import {
   Screen,
   Skeleton,
   SkeletonGroup,
+  useIsSingleColumn,
 } from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
@@ -42,6 +43,7 @@ export function BrandScreen(): ReactElement {
 
 function BrandLists({ library }: { library: BrandLibrary }): ReactElement {
   const { profiles, elements, canEdit, config } = library;
+  const cellStyle = [styles.cell, useIsSingleColumn() && styles.fullWidthCell];
   if (!canEdit && profiles.length + elements.length === 0) {
     return <BrandLockedState reason="profiles" />;
   }
@@ -91,7 +93,7 @@ function BrandLists({ library }: { library: BrandLibrary }): ReactElement {
       >
         <View style={styles.grid}>
           {elements.map((element, index) => (
-            <FadeIn key={element.id} index={index} style={styles.cell}>
+            <FadeIn key={element.id} index={index} style={cellStyle}>
               <ElementCard element={element} library={library} />
             </FadeIn>
           ))}
@@ -122,5 +124,6 @@ function BrandSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GRID_GAP / 2 },
   cell: { width: '50%', padding: GRID_GAP / 2 },
+  fullWidthCell: { width: '100%' },
   skeleton: { gap: spacing.md },
 });

@@ -65,7 +65,7 @@ export function ColorField({ maxCount }: { maxCount: number }): ReactElement {
               <View style={[styles.swatch, { backgroundColor: color }]}>
                 {isChosen && (
                   <View style={styles.checkmark}>
-                    <Icon name="checkmark" size={14} />
+                    <Icon name="checkmark" size={14} allowFontScaling={false} />
                   </View>
                 )}
               </View>

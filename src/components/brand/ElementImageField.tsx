@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThumbnailFrame } from '@/components/thumbnail';
-import { Chip, FieldError, Icon, REDUCED_FONT_SCALE, Text } from '@/components/ui';
+import { Chip, FieldError, Icon, Text, useIsLargeText } from '@/components/ui';
 import type { PickedImage } from '@/device';
 import { useImagePicker } from '@/hooks/useImagePicker';
 import { placeholderArea, spacing } from '@/theme';
@@ -30,6 +30,16 @@ export function ElementImageField({
 }: ElementImageFieldProps): ReactElement {
   const { pickImage, isPicking, permissionDialog } = useImagePicker(MAX_DIMENSION);
 
+  // The frame's height is fixed, so large text goes below it.
+  const isLargeText = useIsLargeText();
+  const fileHint = (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+    >{`${fileRule}.\nTransparency is kept.`}</Text>
+  );
+
   async function chooseImage(): Promise<void> {
     if (disabled || isPicking) return;
     const pickedImage = await pickImage();
@@ -46,21 +56,15 @@ export function ElementImageField({
           </>
         ) : (
           <View style={styles.prompt}>
-            <Icon name="add-circle" size={40} color="accent" />
-            <Text variant="subheading" align="center" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
+            <Icon name="add-circle" size={40} color="accent" allowFontScaling={false} />
+            <Text variant="subheading" align="center">
               Choose an image
             </Text>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-            >
-              {`${fileRule}.\nTransparency is kept.`}
-            </Text>
+            {!isLargeText && fileHint}
           </View>
         )}
       </ThumbnailFrame>
+      {isLargeText && !image && fileHint}
       {error ? <FieldError message={error} /> : null}
       {permissionDialog}
     </View>

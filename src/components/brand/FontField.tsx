@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { Font, FontId } from '@/api/types';
-import { FieldLabel, Text, Touchable } from '@/components/ui';
+import { FieldLabel, Text, Touchable, useFontScale } from '@/components/ui';
 import { toggleFont, type ProfileFormValues } from '@/lib/profileForm';
-import { colors, radii, selectedBorder, sizes, spacing } from '@/theme';
+import { colors, radii, selectedBorder, sizes, spacing, textStyles } from '@/theme';
 
 import { BrandFontText } from './BrandFontText';
 
@@ -27,6 +27,7 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
   const {
     field: { value: chosenIds, onChange },
   } = useController<ProfileFormValues, 'fonts'>({ name: 'fonts' });
+  const fontSize = textStyles.body.fontSize * useFontScale();
 
   return (
     <View style={styles.field}>
@@ -45,7 +46,11 @@ export function FontField({ fonts, maxCount }: FontFieldProps): ReactElement {
               onPress={() => onChange(toggleFont(chosenIds, id, maxCount))}
               style={[styles.option, isChosen && selectedBorder]}
             >
-              <BrandFontText fontId={id} size={16} color={isChosen ? colors.accent : colors.text}>
+              <BrandFontText
+                fontId={id}
+                size={fontSize}
+                color={isChosen ? colors.accent : colors.text}
+              >
                 {name}
               </BrandFontText>
               {isChosen && (
@@ -71,7 +76,8 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Comparison, Grade } from '@/api/types';
-import { Icon, REDUCED_FONT_SCALE, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useIsSingleColumn } from '@/components/ui';
 import { SelectionImage } from '@/components/upload/SelectionImage';
 import { getSelectionAspectRatio, type ImageSelection } from '@/lib/imageSelection';
 import { colors, imageArea, imageCard, radii, spacing } from '@/theme';
 
 /** A narrower image is letterboxed, so that the scores stay in view. */
 const MIN_ASPECT_RATIO = 9 / 16;
+const MIN_STACKED_ASPECT_RATIO = 3 / 2;
 
 interface OptionPairProps {
   selectionA: ImageSelection;
@@ -18,18 +19,23 @@ interface OptionPairProps {
   comparison?: Comparison;
 }
 
-/** Options A and B side by side, in image areas of equal size. */
+/** Options A and B side by side or stacked, in image areas of equal size. */
 export function OptionPair({ selectionA, selectionB, comparison }: OptionPairProps): ReactElement {
+  const isStacked = useIsSingleColumn();
   const aspectRatio = Math.max(
     Math.min(getSelectionAspectRatio(selectionA), getSelectionAspectRatio(selectionB)),
-    MIN_ASPECT_RATIO,
+    isStacked ? MIN_STACKED_ASPECT_RATIO : MIN_ASPECT_RATIO,
   );
   const shared = { aspectRatio, winner: comparison?.winner };
 
   return (
-    <View style={styles.pair}>
-      <OptionCard {...shared} slot="A" selection={selectionA} grade={comparison?.gradeA} />
-      <OptionCard {...shared} slot="B" selection={selectionB} grade={comparison?.gradeB} />
+    <View style={isStacked ? styles.stack : styles.pair}>
+      <View style={!isStacked && styles.cell}>
+        <OptionCard {...shared} slot="A" selection={selectionA} grade={comparison?.gradeA} />
+      </View>
+      <View style={!isStacked && styles.cell}>
+        <OptionCard {...shared} slot="B" selection={selectionB} grade={comparison?.gradeB} />
+      </View>
     </View>
   );
 }
@@ -58,9 +64,7 @@ function OptionCard({
         <SelectionImage selection={selection} />
       </View>
       <View style={styles.caption}>
-        <Text variant="label" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
-          Option {slot}
-        </Text>
+        <Text variant="label">Option {slot}</Text>
         {grade && (
           <Text variant="scoreSmall" color={isWinner ? 'success' : 'text'}>
             {grade.overall}
@@ -70,11 +74,7 @@ function OptionCard({
       {outcome && (
         <View style={[styles.badge, isTied && styles.tieBadge]}>
           <Icon name={isWinner ? 'trophy' : 'reorder-two'} size={13} color="textInverse" />
-          <Text
-            variant="captionStrong"
-            color="textInverse"
-            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-          >
+          <Text variant="captionStrong" color="textInverse">
             {outcome}
           </Text>
         </View>
@@ -99,7 +99,15 @@ function OptionCard({
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: spacing.sm },
-  card: { ...imageCard, flex: 1, padding: spacing.xs, borderWidth: 2, borderColor: colors.surface },
+  cell: { flex: 1 },
+  stack: { gap: spacing.xl },
+  card: {
+    ...imageCard,
+    flexGrow: 1,
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
   winnerCard: { borderColor: colors.success },
   caption: {
     flexDirection: 'row',

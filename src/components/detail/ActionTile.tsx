@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   largeTextTile: { minWidth: '45%' },
-  icon: { height: ICON_SIZE + spacing.xs, justifyContent: 'center' },
+  icon: { minHeight: ICON_SIZE + spacing.xs, justifyContent: 'center' },
 });

@@ -21,9 +21,9 @@ export function ThumbnailOverview({ thumbnail }: { thumbnail: Thumbnail }): Reac
   const { getPlatformName, getStyleName } = useCatalogNames();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { title = '', platform, styleId } = thumbnail;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const columnCount = title.length + (title.match(WIDE_CHARACTER)?.length ?? 0);
-  const isTitleTruncated = columnCount * WINDOW_WIDTH_PER_COLUMN * fontScale > width;
+  const isTitleTruncated = columnCount * WINDOW_WIDTH_PER_COLUMN > width;
 
   return (
     <>

@@ -6,12 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { loadNextPage, type ThumbnailList } from '@/api/thumbnails';
 import type { Thumbnail } from '@/api/types';
 import { NextPageStatus, ThumbnailCard } from '@/components/thumbnail';
-import { FadeIn, RefreshErrorNotice, useRefreshControl } from '@/components/ui';
+import { FadeIn, RefreshErrorNotice, useIsSingleColumn, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { GalleryCell } from './GalleryCell';
 
-const COLUMN_COUNT = 2;
 /** Half of the gap between cards. */
 const CELL_PADDING = 5;
 
@@ -34,6 +33,7 @@ function renderItem({ item }: ListRenderItemInfo<Thumbnail>): ReactElement {
 type GalleryGridProps = Pick<ThumbnailList, 'thumbnails' | 'query'>;
 
 export function GalleryGrid({ thumbnails, query }: GalleryGridProps): ReactElement {
+  const columnCount = useIsSingleColumn() ? 1 : 2;
   const refreshControl = useRefreshControl(query.refetch);
 
   return (
@@ -41,7 +41,7 @@ export function GalleryGrid({ thumbnails, query }: GalleryGridProps): ReactEleme
       <RefreshErrorNotice query={query} style={styles.refreshError} />
       <FlashList
         masonry
-        numColumns={COLUMN_COUNT}
+        numColumns={columnCount}
         data={thumbnails}
         renderItem={renderItem}
         CellRendererComponent={GalleryCell}

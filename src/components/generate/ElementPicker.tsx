@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Element } from '@/api/types';
 import { ElementImage } from '@/components/brand/ElementImage';
 import { ImageOption } from '@/components/options/ImageOption';
-import { Card, ListRow, showToast, Switch } from '@/components/ui';
+import { Card, ListRow, showToast, Switch, useFontScale } from '@/components/ui';
 import { selectElements } from '@/lib/generateForm';
 import { spacing } from '@/theme';
 
 const LABEL = 'Use my elements';
 const OPTION_WIDTH = 84;
-const MAX_OPTION_SCALE = 2;
 
 interface ElementPickerProps {
   elements: Element[];
@@ -27,8 +26,7 @@ export function ElementPicker({
   value,
   onChange,
 }: ElementPickerProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const optionWidth = OPTION_WIDTH * Math.min(Math.max(fontScale, 1), MAX_OPTION_SCALE);
+  const optionWidth = OPTION_WIDTH * Math.max(useFontScale(), 1);
   const selectedElements = selectElements(elements, value);
   const selectedIds = selectedElements.map(({ id }) => id);
   const [wasTurnedOn, setWasTurnedOn] = useState(false);

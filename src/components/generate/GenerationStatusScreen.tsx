@@ -8,7 +8,7 @@ import { AIFailureActions } from '@/components/ai/AIFailureActions';
 import { AIFailureMessage } from '@/components/ai/AIFailureMessage';
 import { ProgressChecklist } from '@/components/ai/ProgressChecklist';
 import { ThumbnailFrame } from '@/components/thumbnail';
-import { Screen, Text } from '@/components/ui';
+import { Screen, Text, useIsLargeText } from '@/components/ui';
 import type { Generation } from '@/hooks/useGeneration';
 import { getStepLabels } from '@/lib/generationStages';
 import { spacing } from '@/theme';
@@ -31,6 +31,8 @@ export function GenerationStatusScreen({
   onEdit,
 }: GenerationStatusScreenProps): ReactElement {
   const { height } = useWindowDimensions();
+  // At a large text size, the frame would push the message out of view.
+  const isFrameHidden = useIsLargeText() && failure !== undefined;
   const platform = useConfig().data?.platforms.find(({ id }) => id === request.platform);
 
   function editRequest(): void {
@@ -57,14 +59,16 @@ export function GenerationStatusScreen({
         )
       }
     >
-      <ThumbnailFrame
-        decorated
-        aspectRatio={platform && platform.width / platform.height}
-        maxHeight={height * FRAME_HEIGHT_FRACTION}
-        placeholder={failure ? 'empty' : 'loading'}
-        rotation={failure ? ROTATION_DEGREES : -ROTATION_DEGREES}
-        caption={request.title}
-      />
+      {!isFrameHidden && (
+        <ThumbnailFrame
+          decorated
+          aspectRatio={platform && platform.width / platform.height}
+          maxHeight={height * FRAME_HEIGHT_FRACTION}
+          placeholder={failure ? 'empty' : 'loading'}
+          rotation={failure ? ROTATION_DEGREES : -ROTATION_DEGREES}
+          caption={request.title}
+        />
+      )}
       {failure ? (
         <AIFailureMessage quota="generations" failure={failure} />
       ) : (

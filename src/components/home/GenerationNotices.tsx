@@ -72,7 +72,7 @@ function RunningNotice({ title, stepIndex }: { title: string; stepIndex: number 
       <View style={styles.row}>
         <ActiveMarker />
         <View style={styles.text}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -105,7 +105,7 @@ function FailureNotice({ generation, failure, onRetry }: FailureNoticeProps): Re
       <View accessible style={styles.row}>
         <Icon name="alert-circle" size={24} color="accent" />
         <View style={styles.text}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {request.title}
           </Text>
           <Text variant="bodySmall">{summarizeAIFailure('generations', failure)}</Text>

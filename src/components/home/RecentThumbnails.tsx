@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useThumbnails } from '@/api/thumbnails';
 import type { Thumbnail } from '@/api/types';
 import { ThumbnailCard, ThumbnailCardSkeleton } from '@/components/thumbnail';
-import { FadeIn, QueryFallback, SectionHeader, SkeletonGroup } from '@/components/ui';
+import { FadeIn, QueryFallback, SectionHeader, SkeletonGroup, useIconScale } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { formatRelativeDate } from '@/lib/format';
 import { spacing } from '@/theme';
@@ -22,6 +22,8 @@ function openThumbnail({ id }: Thumbnail): void {
 export function RecentThumbnails(): ReactElement {
   const { getPlatformName } = useCatalogNames();
   const { thumbnails, totalCount, query } = useThumbnails();
+  // A card is as wide as its image, and its caption needs more width at a large text size.
+  const imageHeight = IMAGE_HEIGHT * useIconScale();
 
   if (totalCount === 0) {
     return <FirstThumbnailCard />;
@@ -47,7 +49,7 @@ export function RecentThumbnails(): ReactElement {
               <ThumbnailCard
                 thumbnail={thumbnail}
                 subtitle={`${getPlatformName(thumbnail.platform)} · ${formatRelativeDate(thumbnail.createdAt)}`}
-                imageHeight={IMAGE_HEIGHT}
+                imageHeight={imageHeight}
                 onPress={openThumbnail}
               />
             </FadeIn>

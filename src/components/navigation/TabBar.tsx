@@ -1,9 +1,16 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import {
+  FontScaleContext,
+  Icon,
+  Text,
+  Touchable,
+  useFontScale,
+  type IconName,
+} from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { colors, sizes, spacing } from '@/theme';
 
@@ -31,11 +38,13 @@ export const TABS: Tab[] = [
   },
 ];
 
-/** Four labels no longer fit side by side on a 320-point screen above this scale. */
-const MAX_LABEL_SCALE = 1.3;
+/** The width that the longest label needs at the default text size. */
+const MIN_TAB_WIDTH = 60;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / TABS.length;
+  const fittedFontScale = Math.min(useFontScale(), tabWidth / MIN_TAB_WIDTH);
   const activeRouteName = state.routes[state.index]?.name;
 
   function selectTab(routeName: string): void {
@@ -60,17 +69,17 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             role="tab"
             aria-label={label}
             aria-selected={isActive}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
-            <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-            <Text
-              variant={isActive ? 'captionStrong' : 'caption'}
-              color={color}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            >
-              {label}
-            </Text>
+            <FontScaleContext value={fittedFontScale}>
+              <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+              <Text variant={isActive ? 'captionStrong' : 'caption'} color={color}>
+                {label}
+              </Text>
+            </FontScaleContext>
           </Touchable>
         );
       })}

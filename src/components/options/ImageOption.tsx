@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 const RING_OFFSET = 3;
@@ -28,6 +28,8 @@ export function ImageOption({
   children,
   style,
 }: ImageOptionProps): ReactElement {
+  const lineCount = useIsLargeText() ? 2 : 1;
+
   return (
     <Touchable
       role={role}
@@ -43,7 +45,7 @@ export function ImageOption({
           <>
             <View style={styles.ring} />
             <View style={styles.check}>
-              <Icon name="checkmark" size={14} color="textInverse" />
+              <Icon name="checkmark" size={14} color="textInverse" allowFontScaling={false} />
             </View>
           </>
         )}
@@ -52,7 +54,8 @@ export function ImageOption({
         variant="captionStrong"
         color={checked ? 'accent' : 'text'}
         align="center"
-        numberOfLines={1}
+        numberOfLines={lineCount}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -62,6 +65,8 @@ export function ImageOption({
 
 const styles = StyleSheet.create({
   option: { gap: spacing.xs },
+  // The label may overhang into the gap between options.
+  label: { marginHorizontal: -spacing.xs },
   image: {
     width: '100%',
     borderRadius: radii.frame,

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, useFontScale } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 export const OPTION_TILE_HEIGHT = 64;
@@ -20,7 +20,8 @@ export function OptionTileGroup({
   minTileWidth,
   children,
 }: OptionTileGroupProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tileCount = Children.count(children);
   const tileWidth = minTileWidth * fontScale;
   const fitsOneRow = tileCount * (tileWidth + GAP) - GAP <= width - 2 * spacing.screen;
@@ -70,6 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingVertical: spacing.xs,
     minHeight: OPTION_TILE_HEIGHT,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -77,5 +79,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedTile: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  glyph: { height: 28, justifyContent: 'center' },
+  glyph: { minHeight: 28, justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PlatformId, Thumbnail } from '@/api/types';
-import { FieldLabel } from '@/components/ui';
+import { FieldLabel, FontScaleContext } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
 
 import {
@@ -55,7 +55,10 @@ export function FeedPreview({ thumbnail }: { thumbnail: Thumbnail }): ReactEleme
     <View style={styles.container}>
       <FieldLabel label="How viewers will see it" detail={context} />
       <View accessible role="img" aria-label={description} style={styles.feed}>
-        <Layout thumbnail={thumbnail} />
+        {/* The layout is a picture of another app, so it ignores the system's text size. */}
+        <FontScaleContext value={1}>
+          <Layout thumbnail={thumbnail} />
+        </FontScaleContext>
       </View>
     </View>
   );

@@ -126,14 +126,12 @@ interface FeedTextProps {
   children: string;
 }
 
-/** Does not scale with the system's text size, because the layout is a picture of another app. */
 function FeedText({ strong, numberOfLines = 1, children }: FeedTextProps): ReactElement {
   return (
     <Text
       variant={strong ? 'captionStrong' : 'caption'}
       color={strong ? 'feedText' : 'feedTextSecondary'}
       numberOfLines={numberOfLines}
-      allowFontScaling={false}
     >
       {children}
     </Text>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { Text } from '@/components/ui';
+import { Text, useIconScale } from '@/components/ui';
 import { playHaptic } from '@/lib/haptics';
 import { durations, useEntranceProgress } from '@/lib/motion';
 import { describeLetter, getScoreColor } from '@/lib/scores';
@@ -33,12 +33,14 @@ export function GradeBadge({
   animated = false,
   scale = 1,
 }: GradeBadgeProps): ReactElement {
+  const iconScale = useIconScale();
   const color = getScoreColor(score);
   if (size === 'large') {
     return <LargeBadge letter={letter} color={color} animated={animated} scale={scale} />;
   }
 
-  const { diameter, fontSize } = COMPACT_SIZES[size];
+  const diameter = COMPACT_SIZES[size].diameter * iconScale;
+  const fontSize = COMPACT_SIZES[size].fontSize * iconScale;
   return (
     <View
       accessible
@@ -46,7 +48,11 @@ export function GradeBadge({
       aria-label={`Grade ${describeLetter(letter)}`}
       style={[styles.compact, { width: diameter, height: diameter, borderColor: colors[color] }]}
     >
-      <Text color={color} allowFontScaling={false} style={[styles.compactLetter, { fontSize }]}>
+      <Text
+        color={color}
+        allowFontScaling={false}
+        style={[styles.compactLetter, { fontSize, lineHeight: fontSize * 1.5 }]}
+      >
         {letter}
       </Text>
     </View>

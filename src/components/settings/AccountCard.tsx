@@ -10,11 +10,11 @@ export function AccountCard({ user: { email, createdAt } }: { user: User }): Rea
   const isLargeText = useIsLargeText();
   return (
     <Card accessible style={styles.card}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="heading" allowFontScaling={false}>
-          {[...email.toUpperCase()][0]}
-        </Text>
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="heading">{[...email.toUpperCase()][0]}</Text>
+        </View>
+      )}
       <View style={styles.details}>
         <Text
           variant="bodyStrong"

@@ -16,7 +16,7 @@ export function FramePlaceholder({ variant }: { variant: PlaceholderVariant }): 
   if (variant === 'loading') return <LoadingPlaceholder />;
   return (
     <View style={[styles.fill, placeholderArea]}>
-      <Icon name="image-outline" size={48} color="neutralFill" />
+      <Icon name="image-outline" size={48} color="neutralFill" allowFontScaling={false} />
     </View>
   );
 }
@@ -45,7 +45,7 @@ function LoadingPlaceholder(): ReactElement {
         </Svg>
       </Animated.View>
       <Animated.View style={iconStyle}>
-        <Icon name="sparkles" size={44} color="accent" />
+        <Icon name="sparkles" size={44} color="accent" allowFontScaling={false} />
       </Animated.View>
     </View>
   );

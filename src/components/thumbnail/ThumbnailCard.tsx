@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { GradeSummary, Thumbnail } from '@/api/types';
 import { GradeBadge } from '@/components/score';
-import { REDUCED_FONT_SCALE, Text, Touchable, useIsLargeText } from '@/components/ui';
+import { Text, Touchable, useFontScale, useIsLargeText } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { describeLetter } from '@/lib/scores';
 import { imageArea, imageCard, spacing } from '@/theme';
@@ -44,11 +44,12 @@ export const ThumbnailCard = memo(function ThumbnailCard({
   style,
 }: ThumbnailCardProps): ReactElement {
   const { getPlatformName } = useCatalogNames();
+  const minAreaWidth = MIN_IMAGE_AREA_WIDTH * useFontScale();
   const lineCount = useIsLargeText() ? 2 : 1;
   const detail = subtitle ?? getPlatformName(thumbnail.platform);
   const gradeLabel = grade ? `grade ${describeLetter(grade.letter)}` : 'not graded';
   const aspectRatio = thumbnail.width / thumbnail.height;
-  const minAspectRatio = imageHeight ? MIN_IMAGE_AREA_WIDTH / imageHeight : MIN_ASPECT_RATIO;
+  const minAspectRatio = imageHeight ? minAreaWidth / imageHeight : MIN_ASPECT_RATIO;
   const areaRatio = areaAspectRatio ?? Math.max(aspectRatio, minAspectRatio);
   const isLetterboxed = areaRatio !== aspectRatio;
   const width = imageHeight && imageHeight * areaRatio + 2 * THUMBNAIL_CARD_PADDING;
@@ -74,12 +75,7 @@ export const ThumbnailCard = memo(function ThumbnailCard({
           <Text variant="captionStrong" numberOfLines={lineCount}>
             {title}
           </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
-          >
+          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {detail}
           </Text>
         </View>

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import type { Thumbnail } from '@/api/types';
-import { FadeIn, FrameDecoration, Text, Touchable } from '@/components/ui';
+import { FadeIn, FrameDecoration, Text, Touchable, useFontScale } from '@/components/ui';
 import { colors, imageArea, imageCard, shadows, spacing } from '@/theme';
 
 import { FramePlaceholder, type PlaceholderVariant } from './FramePlaceholder';
@@ -19,6 +19,8 @@ import { StoredImage } from './StoredImage';
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 const DEFAULT_MAX_HEIGHT_FRACTION = 0.42;
 const FRAME_PADDING = spacing.sm;
+/** At the default text size. A narrower image is centered above its caption. */
+const MIN_CAPTION_WIDTH = 96;
 
 interface ThumbnailFrameProps {
   thumbnail?: Pick<Thumbnail, 'title' | 'width' | 'height' | 'imageKey' | 'previewKey'>;
@@ -62,10 +64,12 @@ export function ThumbnailFrame({
   const { height: windowHeight } = useWindowDimensions();
   const aspectRatio = thumbnail ? thumbnail.width / thumbnail.height : fallbackAspectRatio;
   const maxImageWidth = (maxHeight ?? windowHeight * DEFAULT_MAX_HEIGHT_FRACTION) * aspectRatio;
+  const minCaptionWidth = MIN_CAPTION_WIDTH * useFontScale();
+  const maxContentWidth = Math.max(maxImageWidth, caption ? minCaptionWidth : 0);
 
   const frame = (
     <View style={[styles.frame, { transform: [{ rotate: `${rotation}deg` }] }]}>
-      <View style={[imageArea, { aspectRatio }]}>
+      <View style={[styles.imageArea, { aspectRatio, maxWidth: maxImageWidth }]}>
         {thumbnail && (
           <StoredImage
             imageKey={thumbnail.imageKey}
@@ -91,7 +95,7 @@ export function ThumbnailFrame({
     <View
       style={[
         styles.container,
-        { maxWidth: maxImageWidth + 2 * FRAME_PADDING },
+        { maxWidth: maxContentWidth + 2 * FRAME_PADDING },
         decorated && styles.decorationInset,
         style,
       ]}
@@ -127,6 +131,7 @@ const styles = StyleSheet.create({
   container: { width: '100%', alignSelf: 'center' },
   decorationInset: { marginTop: spacing.sm },
   frame: { ...imageCard, padding: FRAME_PADDING, boxShadow: shadows.raised },
+  imageArea: { ...imageArea, alignSelf: 'center' },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

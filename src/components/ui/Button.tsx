@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-nativ
 
 import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
 
+import { useIsSingleColumn } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -23,6 +24,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'
   dimmed?: boolean;
 }
 
+/** In a single column, a longer label needs the icon's width. */
+const MAX_LABEL_LENGTH_WITH_ICON = 10;
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'textInverse',
   secondary: 'text',
@@ -42,11 +45,13 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactElement {
+  const isIconHidden = useIsSingleColumn() && label.length > MAX_LABEL_LENGTH_WITH_ICON;
+  const shownIcon = isIconHidden ? undefined : icon;
   const isLink = variant === 'link';
   const looksDisabled = (disabled || dimmed) && !loading;
   const contentColor = looksDisabled ? 'textSecondary' : CONTENT_COLORS[variant];
   const detailColor = variant === 'secondary' ? 'textSecondary' : contentColor;
-  const align = icon && detail ? 'left' : 'center';
+  const align = shownIcon && detail ? 'left' : 'center';
 
   return (
     <Touchable
@@ -65,7 +70,9 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator size="small" color={colors[contentColor]} aria-hidden />}
-      {!loading && icon && <Icon name={icon} size={isLink ? 18 : 20} color={contentColor} />}
+      {!loading && shownIcon && (
+        <Icon name={shownIcon} size={isLink ? 18 : 20} color={contentColor} />
+      )}
       <View style={styles.text}>
         <Text variant={isLink ? 'label' : 'bodyStrong'} color={contentColor} align={align}>
           {label}

@@ -5,7 +5,6 @@ import { colors, radii, shadows, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
-import { MaxFontScaleContext, REDUCED_FONT_SCALE } from './fontScale';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -49,9 +48,7 @@ export function ConfirmDialog({
           </Text>
           <Text color="textSecondary">{message}</Text>
           {error ? <FieldError message={error} /> : null}
-        </ScrollView>
-        <View style={styles.actions}>
-          <MaxFontScaleContext value={REDUCED_FONT_SCALE}>
+          <View style={styles.actions}>
             <Button
               variant={destructive ? 'destructive' : 'primary'}
               label={confirmLabel}
@@ -59,15 +56,15 @@ export function ConfirmDialog({
               onPress={onConfirm}
             />
             <Button variant="secondary" label={cancelLabel} disabled={loading} onPress={onCancel} />
-          </MaxFontScaleContext>
-        </View>
+          </View>
+        </ScrollView>
       </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.screen },
   dialog: {
     width: '100%',
     maxWidth: 360,
@@ -76,6 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.sm },
-  actions: { gap: spacing.sm, padding: spacing.xxl, paddingTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xxl },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
 });

@@ -50,7 +50,7 @@ function FramesIllustration({ icon }: { icon: IconName }): ReactElement {
       </View>
       <View style={[styles.frame, styles.frontFrame]}>
         <View style={styles.outlinedImage}>
-          <Icon name={icon} size={40} color="accent" />
+          <Icon name={icon} size={40} color="accent" allowFontScaling={false} />
         </View>
         <FrameDecoration />
       </View>

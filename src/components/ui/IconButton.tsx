@@ -38,8 +38,8 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },

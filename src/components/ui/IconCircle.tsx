@@ -25,7 +25,7 @@ export function IconCircle({
         { width: diameter, height: diameter, backgroundColor: colors[background] },
       ]}
     >
-      <Icon name={name} size={diameter / 2} color={color} />
+      <Icon name={name} size={diameter / 2} color={color} allowFontScaling={false} />
     </View>
   );
 }

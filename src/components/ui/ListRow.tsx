@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '@/theme';
 
+import { useIsSingleColumn } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,11 +31,14 @@ export function ListRow({
   disabled = false,
   destructive = false,
 }: ListRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const titleColor: ColorName = destructive ? 'accent' : 'text';
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} size={24} color={disabled ? 'neutralFill' : 'accent'} />}
+      {icon && !isSingleColumn && (
+        <Icon name={icon} size={24} color={disabled ? 'neutralFill' : 'accent'} />
+      )}
       <View style={styles.text}>
         <Text variant="label" color={disabled ? 'textSecondary' : titleColor}>
           {title}

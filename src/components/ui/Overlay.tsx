@@ -13,8 +13,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/theme';
 
-import { MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale';
-
 interface OverlayProps {
   visible: boolean;
   /** Called by a press on the backdrop and by Android's back button. */
@@ -61,7 +59,7 @@ export function Overlay({
       {/* On Android a Modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={[styles.root, style]} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-        <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+        {children}
       </GestureHandlerRootView>
     </Modal>
   );

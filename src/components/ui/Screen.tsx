@@ -1,13 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
 import { BackgroundPattern } from './BackgroundPattern';
-import { MaxFontScaleContext, REDUCED_FONT_SCALE } from './fontScale';
+import { useIsLargeText } from './fontScale';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type HeaderVariant } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -44,20 +45,25 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // At a large text size, a pinned header would leave little height for the content.
+  const isHeaderPinned = !useIsLargeText() || !scrollable;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar already covers the bottom inset.
   const bottomInset = header === 'tab' ? 0 : insets.bottom;
+  const bannerAndHeader = (
+    <>
+      <OfflineBanner message={offlineMessage} />
+      {header !== 'none' && (
+        <ScreenHeader variant={header} title={title} trailing={headerRight} onBack={onBack} />
+      )}
+    </>
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <BackgroundPattern variant="dots" />
-      <MaxFontScaleContext value={REDUCED_FONT_SCALE}>
-        <OfflineBanner message={offlineMessage} />
-        {header !== 'none' && (
-          <ScreenHeader variant={header} title={title} trailing={headerRight} onBack={onBack} />
-        )}
-      </MaxFontScaleContext>
+      {isHeaderPinned && bannerAndHeader}
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + keyboardClearance + spacing.xxxl}
@@ -66,25 +72,20 @@ export function Screen({
           showsVerticalScrollIndicator={false}
           style={styles.body}
           contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) },
-            contentStyle,
+            styles.scrollContent,
+            { paddingBottom: footer ? 0 : bottomInset },
           ]}
         >
-          {children}
+          {!isHeaderPinned && bannerAndHeader}
+          <View style={[styles.content, contentStyle]}>{children}</View>
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
-            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-          >
-            <MaxFontScaleContext value={REDUCED_FONT_SCALE}>{footer}</MaxFontScaleContext>
-          </View>
-        </KeyboardStickyView>
+        <ScreenFooter bottomInset={bottomInset} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
       ) : null}
     </View>
   );
@@ -93,18 +94,12 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.lg,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
     paddingHorizontal: spacing.screen,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.screen,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.background,
   },
 });

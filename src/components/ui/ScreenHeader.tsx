@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/lib/navigateBack';
 import { sizes, spacing } from '@/theme';
 
-import { MaxFontScaleContext, useMaxTitleFontScale } from './fontScale';
+import { useIsLargeText } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { UnderlinedTitle } from './UnderlinedTitle';
@@ -24,10 +24,10 @@ export function ScreenHeader({
   trailing,
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
-  const maxFontScale = useMaxTitleFontScale();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, variant === 'tab' && styles.tabHeader]}>
       {variant !== 'tab' && (
         <IconButton
           icon={variant === 'back' ? 'chevron-back' : 'close'}
@@ -36,20 +36,15 @@ export function ScreenHeader({
           style={styles.navigationButton}
         />
       )}
-      <View style={styles.title}>
+      <View style={variant === 'tab' ? styles.tabTitle : styles.title}>
         {title && variant === 'tab' ? <UnderlinedTitle>{title}</UnderlinedTitle> : null}
         {title && variant !== 'tab' ? (
-          <Text
-            variant="heading"
-            role="heading"
-            maxFontSizeMultiplier={maxFontScale}
-            numberOfLines={1}
-          >
+          <Text variant="heading" role="heading" numberOfLines={isLargeText ? 2 : 1}>
             {title}
           </Text>
         ) : null}
       </View>
-      <MaxFontScaleContext value={maxFontScale}>{trailing}</MaxFontScaleContext>
+      {trailing}
     </View>
   );
 }
@@ -58,7 +53,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget + spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
@@ -66,4 +61,7 @@ const styles = StyleSheet.create({
   },
   navigationButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   title: { flex: 1 },
+  // A tab's title is one word, so `trailing` moves below it when both do not fit.
+  tabHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  tabTitle: { flexGrow: 1 },
 });

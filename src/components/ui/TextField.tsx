@@ -12,6 +12,7 @@ import { colors, radii, selectedBorder, sizes, spacing, textStyles } from '@/the
 
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
+import { useFontScale } from './fontScale';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -40,6 +41,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const fontSize = textStyles.body.fontSize * useFontScale();
 
   return (
     <View style={[styles.container, containerStyle]}>
@@ -54,7 +56,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        allowFontScaling={false}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);
@@ -66,6 +68,7 @@ export function TextField({
         }}
         style={[
           styles.input,
+          { fontSize },
           props.multiline && styles.multiline,
           error ? styles.invalid : null,
           isFocused && selectedBorder,
@@ -87,7 +90,6 @@ const styles = StyleSheet.create({
   input: {
     // A lineHeight would misalign the text of a single-line input on iOS.
     fontFamily: textStyles.body.fontFamily,
-    fontSize: textStyles.body.fontSize,
     color: colors.text,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, spacing } from '@/theme';
+import { colors, spacing, textStyles } from '@/theme';
 
-import { useMaxTitleFontScale } from './fontScale';
+import { useFontScaleForSize } from './fontScale';
 import { Text } from './Text';
 
 interface UnderlinedTitleProps {
@@ -17,12 +17,13 @@ export function UnderlinedTitle({
   variant = 'title',
   style,
 }: UnderlinedTitleProps): ReactElement {
-  const maxFontScale = useMaxTitleFontScale();
+  const textStyle = textStyles[variant];
+  const lineHeight = textStyle.lineHeight * useFontScaleForSize(textStyle.fontSize);
 
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.underline} />
-      <Text variant={variant} role="heading" maxFontSizeMultiplier={maxFontScale}>
+      <View style={[styles.underline, { bottom: lineHeight * 0.09, height: lineHeight * 0.34 }]} />
+      <Text variant={variant} role="heading">
         {children}
       </Text>
     </View>
@@ -35,8 +36,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -spacing.xs,
     right: -spacing.xs,
-    bottom: '9%',
-    height: '34%',
     backgroundColor: colors.highlight,
   },
 });

@@ -13,7 +13,13 @@ export { ErrorCard } from './ErrorCard';
 export { FadeIn } from './FadeIn';
 export { FieldError } from './FieldError';
 export { FieldLabel } from './FieldLabel';
-export { REDUCED_FONT_SCALE } from './fontScale';
+export {
+  FontScaleContext,
+  useFontScale,
+  useIconScale,
+  useIsLargeText,
+  useIsSingleColumn,
+} from './fontScale';
 export { FrameDecoration } from './FrameDecoration';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
@@ -37,5 +43,4 @@ export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { UnderlinedTitle } from './UnderlinedTitle';
 export { useAnnouncement } from './useAnnouncement';
-export { useIsLargeText } from './useIsLargeText';
 export { useRefreshControl } from './useRefreshControl';

@@ -12,6 +12,7 @@ import {
   Sheet,
   SkeletonGroup,
   Text,
+  useIsSingleColumn,
 } from '@/components/ui';
 import { colors, spacing } from '@/theme';
 
@@ -56,18 +57,21 @@ function ChooserList({
   onSelectPhotos,
 }: ChooserListProps): ReactElement {
   const { thumbnails, totalCount, query } = useThumbnails();
+  const isSingleColumn = useIsSingleColumn();
   const fallback = <QueryFallback query={query} skeleton={<RowSkeleton />} />;
 
   return (
     <FlatList
+      // FlatList cannot change its column count while it is mounted.
+      key={String(isSingleColumn)}
       data={thumbnails.filter(({ id }) => id !== excludedId)}
-      numColumns={2}
+      numColumns={isSingleColumn ? 1 : 2}
       renderItem={({ item }) => (
         <ThumbnailCard
           thumbnail={item}
           areaAspectRatio={CARD_ASPECT_RATIO}
           onPress={onSelectThumbnail}
-          style={styles.card}
+          style={[styles.card, isSingleColumn && styles.fullWidthCard]}
         />
       )}
       onEndReached={() => void loadNextPage(query)}
@@ -95,7 +99,7 @@ function ChooserList({
         )
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      columnWrapperStyle={styles.row}
+      columnWrapperStyle={isSingleColumn ? undefined : styles.row}
       contentContainerStyle={styles.content}
     />
   );
@@ -121,4 +125,5 @@ const styles = StyleSheet.create({
   photosCard: { paddingVertical: 0, backgroundColor: colors.background },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   card: { width: '48.3%', borderWidth: 1, borderColor: colors.track },
+  fullWidthCard: { width: '100%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AIFailureActions } from '@/components/ai/AIFailureActions';
 import { AIFailureMessage } from '@/components/ai/AIFailureMessage';
 import { ProgressChecklist } from '@/components/ai/ProgressChecklist';
-import { Button, Card, Screen, Text } from '@/components/ui';
+import { Button, Card, Screen, Text, useIsLargeText } from '@/components/ui';
 import type { AIRequest } from '@/hooks/useAIRequest';
 import type { ImageSlots } from '@/hooks/useImageSlots';
 import type { QuotaName } from '@/lib/quota';
@@ -35,6 +35,8 @@ export function SubmissionScreen({
   children,
 }: SubmissionScreenProps): ReactElement {
   const { failure } = request;
+  // At a large text size, the images would push the status out of view.
+  const isStatusFirst = useIsLargeText();
   let status: ReactNode;
   let footer: ReactNode;
 
@@ -68,8 +70,9 @@ export function SubmissionScreen({
 
   return (
     <Screen title={title} footer={footer} contentStyle={styles.content}>
+      {isStatusFirst && status}
       {children}
-      {status}
+      {!isStatusFirst && status}
     </Screen>
   );
 }
