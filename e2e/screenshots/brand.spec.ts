@@ -104,6 +104,16 @@ test('profile form', async ({ page }) => {
   await captureScreen(page, 'profile-delete');
 });
 
+test('profile form, offline', async ({ page, context }) => {
+  await signUpWithLibrary(page);
+  await page.goto('/brand');
+  await page.getByRole('button', { name: /^Kitchen channel/ }).click();
+  await context.setOffline(true);
+  await page.getByRole('checkbox', { name: 'Sky' }).click();
+  await expect(page.getByTestId('headline-placeholder')).toBeVisible();
+  await captureScreen(page, 'profile-offline');
+});
+
 test('element forms', async ({ page }) => {
   await signUp(page, 'pro');
   await page.goto('/brand');

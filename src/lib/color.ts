@@ -12,7 +12,7 @@ function readLinearChannel(color: string, offset: number): number {
 }
 
 /** Returns the WCAG relative luminance of a #RRGGBB color, from 0 to 1. */
-export function calculateLuminance(color: string): number {
+function calculateLuminance(color: string): number {
   return (
     0.2126 * readLinearChannel(color, 1) +
     0.7152 * readLinearChannel(color, 3) +

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { calculateContrast } from '@/lib/color';
 import { colors as themeColors, radii, sizes, spacing } from '@/theme';
-
-import { isLightColor } from './previewColors';
 
 interface ColorSlotsProps {
   colors: string[];
@@ -18,7 +17,7 @@ export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsPro
   return (
     <View style={styles.row}>
       {colors.map((color) => {
-        const contentColor = isLightColor(color) ? 'text' : 'textInverse';
+        const contentColor = selectContentColor(color);
         return (
           <View key={color} style={styles.cell}>
             <Touchable
@@ -57,6 +56,13 @@ export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsPro
       ))}
     </View>
   );
+}
+
+function selectContentColor(background: string): 'text' | 'textInverse' {
+  const darkContrast = calculateContrast(background, themeColors.text);
+  return darkContrast >= calculateContrast(background, themeColors.textInverse)
+    ? 'text'
+    : 'textInverse';
 }
 
 const styles = StyleSheet.create({

@@ -55,6 +55,7 @@ export function ProfileForm({ library, profile }: ProfileFormProps): ReactElemen
   return (
     <Screen
       title={profile ? 'Edit profile' : 'New profile'}
+      offlineMessage="You're offline, so the preview can't draw a new headline."
       headerRight={
         profile && <DeleteBrandItemButton kind="profile" item={profile} onDeleted={closeScreen} />
       }
@@ -92,7 +93,7 @@ function LivePreview(): ReactElement {
   >({ name: ['colors', 'fonts', 'mood', 'composition'] });
 
   return (
-    <View accessible role="img" aria-label="A sketch of this profile's look">
+    <View accessible role="img" aria-label="A preview of this profile's look">
       <ThumbnailFrame>
         <ProfilePreview profile={{ colors, fonts, mood, composition }} />
       </ThumbnailFrame>

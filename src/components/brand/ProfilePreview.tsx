@@ -1,13 +1,15 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { CompositionId, MoodId, StyleProfileInput } from '@/api/types';
+import { colors as themeColors } from '@/theme';
+import { brandSwatches } from '@/theme/brand';
 
-import { BrandFontText } from './BrandFontText';
-import { selectPreviewColors } from './previewColors';
+import { HeadlineSample } from './HeadlineSample';
 
-const DEFAULT_FONT_ID = 'poppins';
+/** They follow the profile's own colors, so that the scene always has three different ones. */
+const FALLBACK_COLORS = [brandSwatches.Black, themeColors.neutralFill, brandSwatches.Yellow];
 
 /** A backdrop for each mood, in the 160 × 90 view box. */
 const MOOD_PATHS: Record<MoodId, string> = {
@@ -22,69 +24,42 @@ const MOOD_PATHS: Record<MoodId, string> = {
   mysterious: 'M160 0v90H70q34-8 40-38T160 0ZM0 0h44Q12 4 0 20Z',
 };
 
-interface CompositionLayout {
-  /** The subject's position and scale in the view box. */
-  subject: string;
-  headline: ViewStyle;
-  /** The headline's font size as a fraction of the preview's width. */
-  fontScale: number;
-}
-
-const LEFT: ViewStyle = { justifyContent: 'center', alignItems: 'flex-start' };
-const TOP: ViewStyle = { justifyContent: 'flex-start', alignItems: 'center' };
-
-const COMPOSITION_LAYOUTS: Record<CompositionId, CompositionLayout> = {
-  'rule-of-thirds': { subject: 'translate(126 90)', headline: LEFT, fontScale: 0.1 },
-  centered: { subject: 'translate(80 90) scale(0.66)', headline: TOP, fontScale: 0.085 },
-  'close-up': { subject: 'translate(130 122) scale(1.8)', headline: LEFT, fontScale: 0.095 },
-  'wide-scene': { subject: 'translate(134 90) scale(0.45)', headline: LEFT, fontScale: 0.115 },
-  'split-screen': { subject: 'translate(122 90) scale(1.15)', headline: LEFT, fontScale: 0.08 },
-  minimal: { subject: 'translate(140 90) scale(0.36)', headline: LEFT, fontScale: 0.065 },
+/** The subject's position and scale in the view box, to the right of the headline. */
+const SUBJECT_TRANSFORMS: Record<CompositionId, string> = {
+  'rule-of-thirds': 'translate(116 90)',
+  centered: 'translate(127 90) scale(0.85)',
+  'close-up': 'translate(130 122) scale(1.8)',
+  'wide-scene': 'translate(134 90) scale(0.45)',
+  'split-screen': 'translate(126 90) scale(1.15)',
+  minimal: 'translate(140 90) scale(0.36)',
 };
 
 interface ProfilePreviewProps {
   profile: Omit<StyleProfileInput, 'name'>;
 }
 
-/** A 16:9 sketch of a profile's colors, fonts, mood and composition. It fills its parent's width. */
+/** A profile's real headline over a 16:9 sketch of its scene. It fills its parent's width. */
 export function ProfilePreview({ profile }: ProfilePreviewProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const colors = selectPreviewColors(profile.colors);
-  const layout = COMPOSITION_LAYOUTS[profile.composition];
-  const [firstFontId = DEFAULT_FONT_ID, lastFontId = firstFontId] = profile.fonts;
-  const fontSize = width * layout.fontScale;
+  const { colors, fonts, mood, composition } = profile;
+  const [backgroundColor, patternColor, subjectColor] = new Set([...colors, ...FALLBACK_COLORS]);
 
   return (
-    <View
-      aria-hidden
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.preview, { backgroundColor: colors.background }]}
-    >
+    <View aria-hidden style={[styles.preview, { backgroundColor }]}>
       <Svg viewBox="0 0 160 90" width="100%" height="100%">
-        {profile.composition === 'split-screen' && (
-          <Path d="M88 0h72v90H80Z" fill={colors.pattern} opacity={0.45} />
+        {composition === 'split-screen' && (
+          <Path d="M102 0h58v90H94Z" fill={patternColor} opacity={0.45} />
         )}
-        <Path d={MOOD_PATHS[profile.mood]} fill={colors.pattern} opacity={0.7} />
-        <G transform={layout.subject} fill={colors.subject} stroke={colors.background}>
+        <Path d={MOOD_PATHS[mood]} fill={patternColor} opacity={0.7} />
+        <G transform={SUBJECT_TRANSFORMS[composition]} fill={subjectColor} stroke={backgroundColor}>
           <Circle cy={-44} r={14} />
           <Path d="M-25 2v-6a25 23 0 0 1 50 0v6Z" />
         </G>
       </Svg>
-      {width > 0 && (
-        <View style={[styles.headline, layout.headline, { padding: width * 0.05 }]}>
-          <BrandFontText fontId={firstFontId} size={fontSize} color={colors.firstLine}>
-            Your next
-          </BrandFontText>
-          <BrandFontText fontId={lastFontId} size={fontSize} color={colors.lastLine}>
-            big video
-          </BrandFontText>
-        </View>
-      )}
+      <HeadlineSample colors={colors} fonts={fonts} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden' },
-  headline: { position: 'absolute', inset: 0 },
 });
