@@ -5,11 +5,14 @@ import type {
   Element,
   GenerateRequest,
   Limits,
+  Platform,
   PlatformId,
   StyleId,
   StyleProfile,
+  Thumbnail,
 } from '@/api/types';
 
+import { HEADLINE_POSITIONS } from './headline';
 import { createOptionalTextSchema, createRequiredTextSchema } from './text';
 
 export interface GenerateFormValues {
@@ -29,8 +32,11 @@ export interface BrandOptions {
   elements: Element[];
 }
 
+/** What a generation takes over from an earlier headline. An absent field gets its default. */
+export type KeptHeadline = Pick<GenerateRequest, 'headline' | 'headlinePosition'>;
+
 /** The query of a `/generate` link. `elementIds` is comma-separated. */
-export type GenerateParams = Partial<Record<keyof GenerateFormValues, string>>;
+export type GenerateParams = Partial<Record<keyof GenerateRequest, string>>;
 
 export const EMPTY_GENERATE_FORM: GenerateFormValues = {
   title: '',
@@ -84,18 +90,41 @@ export function canRepeatRequest(request: GenerateRequest, brandOptions: BrandOp
   return requiredIds.every((id) => availableIds.includes(id));
 }
 
-/** Copies the request's fields out of `source`, which can be a generated thumbnail. */
-export function extractGenerateRequest(
-  source: Omit<GenerateRequest, 'title'> & { title?: string },
+/**
+ * Returns the request that paints `thumbnail` again. It names the headline and its position only
+ * where they differ from the title and from the platform's default.
+ */
+export function buildRepeatRequest(
+  thumbnail: Thumbnail,
+  platforms: Platform[] = [],
 ): GenerateRequest {
-  const { title = '', platform, prompt, styleId, profileId, elementIds = [] } = source;
-  return { title, platform, prompt: prompt || undefined, styleId, profileId, elementIds };
+  const { title = '', headline, headlineOmitted, headlinePosition } = thumbnail;
+  const platform = platforms.find(({ id }) => id === thumbnail.platform);
+  return normalizeRequest({
+    ...thumbnail,
+    title,
+    headline: headline === title || headlineOmitted ? undefined : headline,
+    headlinePosition:
+      headlinePosition === platform?.defaultHeadlinePosition ? undefined : headlinePosition,
+  });
 }
 
 export function isSameRequest(first: GenerateRequest, second: GenerateRequest): boolean {
-  return (
-    JSON.stringify(extractGenerateRequest(first)) === JSON.stringify(extractGenerateRequest(second))
-  );
+  return JSON.stringify(normalizeRequest(first)) === JSON.stringify(normalizeRequest(second));
+}
+
+/** Returns only the request's own fields, in one order and with one form of each empty value. */
+function normalizeRequest(request: GenerateRequest): GenerateRequest {
+  return {
+    title: request.title,
+    platform: request.platform,
+    prompt: request.prompt || undefined,
+    styleId: request.styleId,
+    profileId: request.profileId,
+    elementIds: request.elementIds ?? [],
+    headline: request.headline,
+    headlinePosition: request.headlinePosition,
+  };
 }
 
 /** Returns the link that opens Generate filled in with `request`. */
@@ -128,5 +157,12 @@ export function getInitialValues(
     styleId: style?.id ?? base.styleId,
     profileId: params.profileId ?? (style ? null : base.profileId),
     elementIds: params.elementIds?.split(',').filter(Boolean) ?? base.elementIds,
+  };
+}
+
+export function parseKeptHeadline({ headline, headlinePosition }: GenerateParams): KeptHeadline {
+  return {
+    headline,
+    headlinePosition: HEADLINE_POSITIONS.find((position) => position === headlinePosition),
   };
 }

@@ -5,6 +5,8 @@ import type { HeadlinePosition, Limits, Thumbnail, VersionRequest } from '@/api/
 
 import { createRequiredTextSchema, normalizeMultilineText } from './text';
 
+export const HEADLINE_POSITIONS: HeadlinePosition[] = ['left', 'right', 'top', 'bottom'];
+
 export type PositionChoice = HeadlinePosition | 'none';
 
 export interface HeadlineValues {
@@ -17,7 +19,7 @@ export function createHeadlineSchema(limits: Limits): z.ZodType<HeadlineValues, 
   return z.discriminatedUnion('position', [
     z.object({ position: z.literal('none'), text: z.string() }),
     z.object({
-      position: z.enum(['left', 'right', 'top', 'bottom']),
+      position: z.enum(HEADLINE_POSITIONS),
       text: createRequiredTextSchema({
         maxLength: limits.headlineLength,
         keepsLineBreaks: true,

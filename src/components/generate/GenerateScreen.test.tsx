@@ -172,6 +172,26 @@ describe('the draft', () => {
 });
 
 describe('a link', () => {
+  it.each([
+    [
+      'headline=Day%20one&headlinePosition=right',
+      { headline: 'Day one', headlinePosition: 'right' },
+    ],
+    ['headline=', { headline: '' }],
+  ])('keeps the headline of %s', async (query, expected) => {
+    const { api } = await openForm({}, `/generate?title=Hike&${query}`);
+
+    expect(await submitTitle(api)).toMatchObject(expected);
+  });
+
+  it('gives up its headline on Reset', async () => {
+    const { api } = await openForm({}, '/generate?title=Hike&headline=Day%20one');
+
+    await user.press(screen.getByRole('button', { name: 'Reset headline' }));
+
+    expect(await submitTitle(api)).not.toHaveProperty('headline');
+  });
+
   it('keeps the default platform in place of an unknown one', async () => {
     await openForm({}, '/generate?platform=myspace');
 

@@ -13,12 +13,14 @@ import {
   buildGenerateRequest,
   createGenerateSchema,
   getInitialValues,
+  parseKeptHeadline,
   type GenerateParams,
 } from '@/lib/generateForm';
 import { getDraft, saveDraft } from '@/stores/generateDraft';
 
 import { GenerateFields } from './GenerateFields';
 import { GenerationStatusScreen } from './GenerationStatusScreen';
+import { KeptHeadlineNotice } from './KeptHeadlineNotice';
 
 interface GenerateScreenProps {
   config: Config;
@@ -30,6 +32,7 @@ export function GenerateScreen({ config, params }: GenerateScreenProps): ReactEl
   const brandOptions = useBrandOptions();
   const generation = useGeneration((thumbnail) => router.replace(`/result/${thumbnail.id}`));
   const [defaultValues] = useState(() => getInitialValues(getDraft(), params, config));
+  const [keptHeadline, setKeptHeadline] = useState(() => parseKeptHeadline(params));
   const { control, handleSubmit, subscribe } = useForm({
     defaultValues,
     resolver: zodResolver(createGenerateSchema(config.limits)),
@@ -52,7 +55,7 @@ export function GenerateScreen({ config, params }: GenerateScreenProps): ReactEl
 
   const submitForm = handleSubmit((values) => {
     Keyboard.dismiss();
-    generation.start(buildGenerateRequest(values, brandOptions));
+    generation.start({ ...buildGenerateRequest(values, brandOptions), ...keptHeadline });
   });
 
   if (generation.body) {
@@ -79,6 +82,7 @@ export function GenerateScreen({ config, params }: GenerateScreenProps): ReactEl
         />
       }
     >
+      <KeptHeadlineNotice keptHeadline={keptHeadline} onDiscard={() => setKeptHeadline({})} />
       <GenerateFields control={control} config={config} brandOptions={brandOptions} />
     </Screen>
   );

@@ -99,12 +99,25 @@ it('fills in Generate for another platform', async () => {
 describe('Regenerate', () => {
   it('repeats the request and shows the new thumbnail', async () => {
     const request = { title: 'Hike', prompt: 'A ridge', profileId: 'profile-1', elementIds: [] };
-    const { api, app } = await openResult({ ...request, styleId: undefined }, PRO_ROUTES);
+    const { api, app } = await openResult(
+      { ...request, headline: 'Hike', styleId: undefined },
+      PRO_ROUTES,
+    );
 
     await pressButton('Regenerate');
 
     await waitFor(() => expect(app.getPathname()).toBe('/result/thumbnail-2'));
     expect(api.getRequests(GENERATE_ROUTE)[0]?.body).toEqual({ ...request, platform: 'youtube' });
+  });
+
+  it('keeps an edited headline and its position', async () => {
+    const edit = { headline: 'Day one\nin Lisbon', headlinePosition: 'right' } as const;
+    const { api, app } = await openResult(edit);
+
+    await pressButton('Regenerate');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/result/thumbnail-2'));
+    expect(api.getRequests(GENERATE_ROUTE)[0]?.body).toMatchObject(edit);
   });
 
   it('returns from a failure to the thumbnail when the user goes back', async () => {

@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationProp } from 'expo-router/react-navigat
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useConfig } from '@/api/config';
 import { useIsOnline } from '@/api/network';
 import type { Thumbnail } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
@@ -16,7 +17,7 @@ import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useQuota } from '@/hooks/useQuota';
 import { useThumbnailExport } from '@/hooks/useThumbnailExport';
 import { formatDimensions } from '@/lib/format';
-import { canRepeatRequest, createGenerateHref, extractGenerateRequest } from '@/lib/generateForm';
+import { buildRepeatRequest, canRepeatRequest, createGenerateHref } from '@/lib/generateForm';
 import { getIdempotencyKey } from '@/services/aiRequest';
 import { spacing } from '@/theme';
 
@@ -39,7 +40,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
   const generation = useGeneration(showThumbnail);
   const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionDialog } =
     useThumbnailExport();
-  const request = extractGenerateRequest(thumbnail);
+  const request = buildRepeatRequest(thumbnail, useConfig().data?.platforms);
 
   // Close, a swipe and Android's back button all return from a failure to the last thumbnail.
   usePreventRemove(generation.status === 'failed', generation.reset);
