@@ -124,6 +124,56 @@ test('editing the headline is free and keeps the original', async ({ page }) => 
   await expect(page).toHaveURL('/');
 });
 
+test('the headline editor shows the real image before anything is saved', async ({ page }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/headline/${thumbnail.id}`);
+  const preview = page.getByAltText('Preview of the new headline').last();
+  const initialSource = await preview.getAttribute('src');
+
+  await page.getByRole('textbox', { name: 'Headline' }).fill('Day one');
+
+  await expect(preview).not.toHaveAttribute('src', initialSource!);
+  await expect(preview).toHaveJSProperty('naturalWidth', 1024);
+  expect(await account.listThumbnails()).toHaveLength(1);
+});
+
+test('an edited headline survives Regenerate and a change of platform', async ({ page }) => {
+  const edit = { headline: '100% real\n50%25 off', headlinePosition: 'right' };
+  const account = await signUp(page, 'creator');
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/headline/${thumbnail.id}`);
+  await page.getByRole('textbox', { name: 'Headline' }).fill(edit.headline);
+  await page.getByRole('radio', { name: 'Right' }).click();
+  await page.getByRole('button', { name: 'Apply headline' }).click();
+
+  await page.getByRole('button', { name: 'Regenerate' }).click();
+  await expect(page.getByText('23 left', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Make for another platform' }).click();
+  await page.getByRole('button', { name: 'TikTok' }).click();
+  await getGenerateButton(page).click();
+
+  await expect
+    .poll(() => account.listThumbnails())
+    .toMatchObject([{ ...edit, platform: 'tiktok' }, edit, edit, { headline: 'My first vlog' }]);
+});
+
+test('a removed headline stays off on another platform', async ({ page }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/headline/${thumbnail.id}`);
+  await page.getByRole('radio', { name: 'None' }).click();
+  await page.getByRole('button', { name: 'Remove headline' }).click();
+
+  await page.getByRole('button', { name: 'Make for another platform' }).click();
+  await page.getByRole('button', { name: 'TikTok' }).click();
+  await getGenerateButton(page).click();
+
+  await expect
+    .poll(async () => (await account.listThumbnails())[0])
+    .toMatchObject({ platform: 'tiktok', headline: '' });
+});
+
 test('Make for another platform fills in Generate with the title as typed', async ({ page }) => {
   const title = 'Tips | <b>&"100%"</b> 50%25 🍜';
   const account = await signUp(page);

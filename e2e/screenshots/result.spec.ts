@@ -77,7 +77,12 @@ test('headline editor', async ({ page }) => {
   await captureScreen(page, 'headline-none');
 
   await page.getByRole('radio', { name: 'Right' }).click();
+  await field.fill('ჩემი პირველი ვლოგი');
+  await expect(page.getByText(/Our fonts can't draw/)).toBeVisible();
+  await captureScreen(page, 'headline-undrawable');
+
   await field.fill('Day one\nin Lisbon');
+  await expect(page.getByText(/Our fonts can't draw/)).toBeHidden();
   await captureScreen(page, 'headline-edited');
 
   await page.route('**/versions', (route) => route.abort());
@@ -89,7 +94,47 @@ test('headline editor', async ({ page }) => {
   await page.getByRole('button', { name: 'Apply headline' }).click();
   await expectResult(page);
   await captureScreen(page, 'headline-applied');
+
+  await page.getByRole('button', { name: 'Make for another platform' }).click();
+  await page.getByRole('button', { name: 'TikTok' }).click();
+  await expect(page.getByRole('button', { name: 'Reset headline' })).toBeVisible();
+  await captureScreen(page, 'generate-kept-headline');
 });
+
+test('headline editor without a current preview', async ({ page, context }) => {
+  const account = await signUp(page);
+  const thumbnail = await account.generateThumbnail();
+  await page.goto(`/headline/${thumbnail.id}`);
+  await expect(page.getByAltText('Preview of the new headline')).toBeVisible();
+
+  await page.route('**/versions/preview', () => {});
+  await page.getByRole('radio', { name: 'Right' }).click();
+  await expect(page.getByLabel('Updating the preview')).toBeVisible();
+  await captureScreen(page, 'headline-preview-loading');
+
+  await page.route('**/versions/preview', (route) => route.abort());
+  await page.getByRole('radio', { name: 'Top' }).click();
+  await expect(page.getByRole('button', { name: 'Retry the preview' })).toBeVisible();
+  await captureScreen(page, 'headline-preview-failed');
+
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'Bottom' }).click();
+  await expect(page.getByText('Editing needs a connection.')).toBeVisible();
+  await captureScreen(page, 'headline-offline');
+});
+
+for (const platform of ['tiktok', 'twitter'] as const) {
+  test(`headline editor for ${platform}`, async ({ page }) => {
+    const account = await signUp(page, 'creator');
+    const thumbnail = await account.generateThumbnail({ platform, styleId: 'travel' });
+    await page.goto(`/headline/${thumbnail.id}`);
+    await page.getByRole('textbox', { name: 'Headline' }).fill('48 hours in Bali');
+    await page.waitForResponse((response) =>
+      Boolean(response.request().postData()?.includes('Bali')),
+    );
+    await captureScreen(page, `headline-${platform}`);
+  });
+}
 
 test('headline editor at the edit limit', async ({ page }) => {
   const account = await signUp(page);

@@ -11,6 +11,11 @@ export const queryKeys = {
     list: (filters: object) => ['thumbnails', 'list', filters] as const,
     detail: (id: string) => ['thumbnails', 'detail', id] as const,
   },
+  versionPreviews: {
+    all: ['versionPreviews'],
+    detail: (thumbnailId: string, request?: object) =>
+      ['versionPreviews', thumbnailId, request] as const,
+  },
   grades: {
     all: ['grades'],
     detail: (id: string) => ['grades', id] as const,

@@ -4,6 +4,7 @@ import { buildUsage, failWithNetworkError, stubApi } from '@/test';
 
 import { usageQuery } from './account';
 import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
 import {
   clearQueryCache,
   MAX_CACHE_LENGTH,
@@ -54,6 +55,14 @@ it('keeps the data of a query whose last refetch failed', async () => {
     data: buildUsage(),
     error: null,
   });
+});
+
+it('stores no headline preview', async () => {
+  queryClient.setQueryData(queryKeys.versionPreviews.detail('thumbnail-1'), { image: 'AAAA' });
+
+  await simulateRestart();
+
+  expect(queryClient.getQueriesData({})).toEqual([]);
 });
 
 it('drops the oldest queries beyond the size limit', async () => {

@@ -18,6 +18,8 @@ export const MAX_CACHE_LENGTH = 1_000_000;
 export const MAX_PERSISTED_PAGE_COUNT = 10;
 
 const PUBLIC_QUERIES = { queryKey: queryKeys.config };
+/** Each holds a whole image, which is of no use offline. */
+const UNPERSISTED_QUERIES = { queryKey: queryKeys.versionPreviews.all };
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
@@ -41,7 +43,8 @@ export async function startQueryPersistence(): Promise<void> {
     ...options,
     dehydrateOptions: {
       // The default omits a query whose last refetch failed, which is when its data is needed.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined,
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && !matchQuery(UNPERSISTED_QUERIES, query),
       shouldDehydrateMutation: () => false,
     },
   });

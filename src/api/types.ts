@@ -35,6 +35,7 @@ export type JobEvent = Schemas['JobEvent'];
 export type GenerateRequest = Schemas['GenerateRequest'];
 export type UnfinishedGeneration = Schemas['UnfinishedGeneration'];
 export type VersionRequest = Schemas['VersionRequest'];
+export type VersionPreview = Schemas['VersionPreview'];
 export type Thumbnail = Schemas['Thumbnail'];
 export type ThumbnailDetail = Schemas['ThumbnailDetail'];
 export type ThumbnailPage = Schemas['ThumbnailPage'];

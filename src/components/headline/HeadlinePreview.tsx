@@ -1,120 +1,82 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { HeadlinePosition, Thumbnail } from '@/api/types';
-import { StoredImage, ThumbnailFrame } from '@/components/thumbnail';
-import { Icon, Text } from '@/components/ui';
-import { isHeadlineChanged, type HeadlineValues } from '@/lib/headline';
-import { countCharacters, normalizeMultilineText } from '@/lib/text';
+import type { Thumbnail } from '@/api/types';
+import { ThumbnailFrame } from '@/components/thumbnail';
+import { IconButton, IconCircle } from '@/components/ui';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { colors, radii, spacing } from '@/theme';
 
-import { POSITION_ALIGNMENTS } from './PositionPicker';
+import type { HeadlinePreviewState } from './useHeadlinePreview';
 
 const FRAME_HEIGHT_FRACTION = 0.28;
-const BLUR_RADIUS = 24;
-const MAX_LINE_COUNT = 4;
-const MAX_LARGE_TEXT_LENGTH = 24;
+/** A quicker update shows no spinner, which would otherwise blink at every word. */
+const SPINNER_DELAY_MS = 300;
 
 interface HeadlinePreviewProps {
   thumbnail: Thumbnail;
-  control: Control<HeadlineValues>;
+  preview: HeadlinePreviewState;
 }
 
-/**
- * Shows the thumbnail, and a sketch of the layout once the form differs from it. The text-free
- * background stays on the server, so the sketch blurs the old headline away.
- */
-export function HeadlinePreview({ thumbnail, control }: HeadlinePreviewProps): ReactElement {
+/** Shows the server's rendering of the form, over the stored thumbnail. */
+export function HeadlinePreview({ thumbnail, preview }: HeadlinePreviewProps): ReactElement {
   const { height } = useWindowDimensions();
-  const [text, position] = useWatch({ control, name: ['text', 'position'] });
-  const isChanged = isHeadlineChanged(thumbnail, { text, position });
+  const { status, imageUri, retry } = preview;
+  const isSlow = useDelayedFlag(status === 'loading', SPINNER_DELAY_MS);
 
   return (
-    <View style={styles.container}>
-      <ThumbnailFrame thumbnail={thumbnail} maxHeight={height * FRAME_HEIGHT_FRACTION}>
-        {isChanged && (
-          <View aria-hidden style={styles.overlay}>
-            <StoredImage
-              imageKey={thumbnail.previewKey}
-              blurRadius={BLUR_RADIUS}
-              style={StyleSheet.absoluteFill}
+    <ThumbnailFrame thumbnail={thumbnail} maxHeight={height * FRAME_HEIGHT_FRACTION}>
+      {/* No transition: the stored thumbnail's headline would show through a cross-fade. */}
+      {imageUri !== undefined && (
+        <Image
+          source={{ uri: imageUri }}
+          accessible
+          accessibilityLabel="Preview of the new headline"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {isSlow && (
+        <View style={styles.spinner}>
+          <ActivityIndicator aria-label="Updating the preview" color={colors.accent} />
+        </View>
+      )}
+      {status !== 'loading' && status !== 'ready' && (
+        <View style={styles.scrim}>
+          {status === 'offline' && (
+            <IconCircle name="cloud-offline-outline" color="text" background="surface" />
+          )}
+          {status === 'failed' && (
+            <IconButton
+              icon="refresh"
+              label="Retry the preview"
+              color="accent"
+              onPress={retry}
+              style={styles.retry}
             />
-            {position === 'none' ? (
-              <EmptySketch />
-            ) : (
-              <TextSketch
-                position={position}
-                text={text}
-                isNarrow={thumbnail.height > thumbnail.width}
-              />
-            )}
-          </View>
-        )}
-      </ThumbnailFrame>
-      <Text variant="caption" color="textSecondary" align="center">
-        {isChanged ? 'A rough sketch. Apply it to see the real thing.' : 'How it looks now.'}
-      </Text>
-    </View>
-  );
-}
-
-function EmptySketch(): ReactElement {
-  return (
-    <View style={[styles.sketch, styles.centered]}>
-      <View style={[styles.region, styles.centered]}>
-        <Icon name="image-outline" size={24} color="textInverse" />
-        <Text variant="frameCaption" color="textInverse" align="center" allowFontScaling={false}>
-          Just the picture
-        </Text>
-      </View>
-    </View>
-  );
-}
-
-interface TextSketchProps {
-  position: HeadlinePosition;
-  text: string;
-  isNarrow: boolean;
-}
-
-function TextSketch({ position, text, isNarrow }: TextSketchProps): ReactElement {
-  const isBeside = position === 'left' || position === 'right';
-  const isLarge = !isNarrow && countCharacters(text) <= MAX_LARGE_TEXT_LENGTH;
-  return (
-    <View style={[styles.sketch, POSITION_ALIGNMENTS[position]]}>
-      <View style={[styles.region, isBeside && styles.sideRegion]}>
-        <Text
-          variant={isLarge ? 'heading' : 'frameCaption'}
-          color="textInverse"
-          align={isBeside ? position : 'center'}
-          numberOfLines={MAX_LINE_COUNT}
-          adjustsFontSizeToFit
-          allowFontScaling={false}
-        >
-          {normalizeMultilineText(text) || 'Your headline'}
-        </Text>
-      </View>
-    </View>
+          )}
+        </View>
+      )}
+    </ThumbnailFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
-  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.track },
-  sketch: { flex: 1, padding: spacing.sm },
-  centered: { alignItems: 'center', justifyContent: 'center' },
-  region: {
-    maxWidth: '100%',
-    maxHeight: '100%',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
-    overflow: 'hidden',
-    borderRadius: radii.frame,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.textInverse,
-    backgroundColor: colors.imageScrim,
+  spinner: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
   },
-  sideRegion: { maxWidth: '85%' },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+  retry: { borderRadius: radii.pill, backgroundColor: colors.surface },
 });

@@ -10,6 +10,7 @@ import type { Config, Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
 import { Button, FieldError, Screen, showToast, Text, TextField } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import {
   buildVersionRequest,
   createHeadlineSchema,
@@ -22,6 +23,9 @@ import { countCharacters, getLengthError } from '@/lib/text';
 
 import { HeadlinePreview } from './HeadlinePreview';
 import { PositionPicker } from './PositionPicker';
+import { useHeadlinePreview } from './useHeadlinePreview';
+
+const UNDRAWABLE_MESSAGE = "Our fonts can't draw some of these characters. Try other ones.";
 
 interface HeadlineScreenProps {
   thumbnail: Thumbnail;
@@ -31,10 +35,14 @@ interface HeadlineScreenProps {
 export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): ReactElement {
   const isOnline = useIsOnline();
   const createVersion = useCreateVersion();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     defaultValues: getInitialHeadline(thumbnail),
     resolver: zodResolver(createHeadlineSchema(config.limits)),
   });
+  const { control, handleSubmit, formState } = form;
+  const preview = useHeadlinePreview(thumbnail.id, form, config.limits.headlineLength);
+  // Only a current preview can hold Apply back; an outdated one may be about other text.
+  const isUndrawable = preview.isHeadlineOmitted && preview.status === 'ready';
   // `compute` keeps a keystroke from rendering the screen unless its result changes.
   const isChanged = useWatch({
     control,
@@ -67,23 +75,24 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
             <FieldError message={describeVersionError(createVersion.error)} />
           ) : (
             <Text variant="caption" color="textSecondary" align="center">
-              {isOnline ? 'The original stays in your gallery.' : 'Editing needs a connection.'}
+              {getFooterNote(isOnline, preview.status === 'failed')}
             </Text>
           )}
           <Button
             label={isRemoving ? 'Remove headline · Free' : 'Apply headline · Free'}
-            disabled={!isOnline || !isChanged || isAtEditLimit}
+            disabled={!isOnline || !isChanged || isAtEditLimit || isUndrawable}
             loading={createVersion.isPending || createVersion.isSuccess}
             onPress={submitForm}
           />
         </>
       }
     >
-      <HeadlinePreview thumbnail={thumbnail} control={control} />
+      <HeadlinePreview thumbnail={thumbnail} preview={preview} />
       <HeadlineField
         control={control}
         maxLength={config.limits.headlineLength}
         editable={!isRemoving}
+        previewError={preview.isHeadlineOmitted ? UNDRAWABLE_MESSAGE : undefined}
       />
       <Controller
         control={control}
@@ -95,15 +104,30 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
   );
 }
 
+function getFooterNote(isOnline: boolean, hasPreviewFailed: boolean): string {
+  if (!isOnline) return 'Editing needs a connection.';
+  if (hasPreviewFailed) return "The preview didn't load. You can still apply.";
+  return 'The original stays in your gallery.';
+}
+
 interface HeadlineFieldProps {
   control: Control<HeadlineValues>;
   maxLength: number;
   editable: boolean;
+  previewError?: string;
 }
 
-function HeadlineField({ control, maxLength, editable }: HeadlineFieldProps): ReactElement {
+function HeadlineField({
+  control,
+  maxLength,
+  editable,
+  previewError,
+}: HeadlineFieldProps): ReactElement {
+  // Without the hint, a short window shows the preview and the positions together.
+  const isShortWindow = useIsShortWindow();
   const { field, fieldState } = useController({ control, name: 'text' });
   const { ref, value, onChange } = field;
+  const error = fieldState.error?.message ?? getLengthError(value, maxLength) ?? previewError;
   return (
     <TextField
       ref={ref}
@@ -112,8 +136,8 @@ function HeadlineField({ control, maxLength, editable }: HeadlineFieldProps): Re
       containerStyle={!editable && styles.disabled}
       label="Headline"
       counter={`${countCharacters(value)}/${maxLength}`}
-      hint="Three to five words read best. Return adds a line."
-      error={editable ? (fieldState.error?.message ?? getLengthError(value, maxLength)) : undefined}
+      hint={isShortWindow ? undefined : 'Three to five words read best. Return adds a line.'}
+      error={editable ? error : undefined}
       value={value}
       onChangeText={onChange}
     />

@@ -17,7 +17,7 @@ const OPTIONS: { position: PositionChoice; label: string }[] = [
 ];
 
 /** Aligns a container's children to each side of it. */
-export const POSITION_ALIGNMENTS: Record<HeadlinePosition, ViewStyle> = {
+const POSITION_ALIGNMENTS: Record<HeadlinePosition, ViewStyle> = {
   left: { alignItems: 'flex-start', justifyContent: 'center' },
   right: { alignItems: 'flex-end', justifyContent: 'center' },
   top: { alignItems: 'center', justifyContent: 'flex-start' },
