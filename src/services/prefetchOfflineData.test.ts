@@ -85,3 +85,14 @@ it("caches a Pro account's profiles and elements", async () => {
   expect(queryClient.getQueryData(queryKeys.profiles)).toHaveLength(1);
   expect(queryClient.getQueryData(queryKeys.elements)).toHaveLength(2);
 });
+
+it("caches each profile's headline sample", async () => {
+  stubApi(PRO_ROUTES);
+  const device = createFakeDevice();
+
+  await prefetchOfflineData(device, [], new AbortController().signal);
+
+  expect(device.prefetchImage).toHaveBeenCalledWith(
+    expect.objectContaining({ uri: expect.stringContaining('/headline-sample?colors=%23') }),
+  );
+});

@@ -4,14 +4,14 @@ import { meQuery, usageQuery } from '@/api/account';
 import { analyticsQuery } from '@/api/analytics';
 import { elementsQuery, profilesQuery } from '@/api/brand';
 import { configQuery } from '@/api/config';
-import { getImageSource } from '@/api/images';
+import { getHeadlineSampleSource, getImageSource } from '@/api/images';
 import { queryClient } from '@/api/queryClient';
 import { createThumbnailQuery } from '@/api/thumbnails';
 import type { Thumbnail } from '@/api/types';
 import type { Device } from '@/device';
 
 /**
- * Caches what the offline screens need before the user visits them. Thumbnails are fetched one at
+ * Caches what the offline screens need before the user visits them. Images are fetched one at
  * a time, to leave the connection to the current screen, until `signal` aborts or an image fails.
  */
 export async function prefetchOfflineData(
@@ -38,6 +38,10 @@ export async function prefetchOfflineData(
       device.prefetchImage(getImageSource(thumbnail.previewKey)),
       isCurrent || prefetchIfInactive({ ...query, staleTime: 0 }),
     ]);
+  }
+  for (const { colors, fonts } of queryClient.getQueryData(profilesQuery.queryKey) ?? []) {
+    if (signal.aborted) return;
+    await device.prefetchImage(getHeadlineSampleSource(colors, fonts));
   }
 }
 
