@@ -17,7 +17,7 @@ test('the preselected plan is in view on a small phone', async ({ page }) => {
   });
 });
 
-test('upgrades from Starter to Pro and returns to Starter after cancelling', async ({ page }) => {
+test('upgrades from Starter to Pro and returns to Starter after canceling', async ({ page }) => {
   const account = await signUp(page);
   await page.goto('/brand');
   await page.getByRole('button', { name: 'Upgrade to Pro' }).click();
@@ -33,7 +33,7 @@ test('upgrades from Starter to Pro and returns to Starter after cancelling', asy
   expect(await account.getUsage()).toMatchObject({ plan: 'starter', generations: { limit: 2 } });
 });
 
-test('a cancelled checkout keeps the plan and says so', async ({ page }) => {
+test('a canceled checkout keeps the plan and says so', async ({ page }) => {
   const account = await signUp(page);
   await page.goto('/paywall?reason=watermark');
 
@@ -91,7 +91,7 @@ test('choosing Starter cancels at the end of the paid period', async ({ page }) 
     'Cancel subscription',
   );
 
-  await expect(page.getByText(/^Cancelled. Your plan ends on/)).toBeVisible();
+  await expect(page.getByText(/^Canceled. Your plan ends on/)).toBeVisible();
   expect((await account.getUsage()).plan).toBe('creator');
 });
 

@@ -103,7 +103,7 @@ for (const providerName of ['Google', 'Apple']) {
   });
 }
 
-test('returns quietly to Welcome when social sign-in is cancelled', async ({ page }) => {
+test('returns quietly to Welcome when social sign-in is canceled', async ({ page }) => {
   await page.goto('/');
   const providerPage = await openProviderPage(page, 'Google');
 

@@ -16,7 +16,7 @@ test('paywall at quota', async ({ page, context }) => {
 
   await pressHostedControl(await openHostedPage(page, 'Subscribe to Creator'), 'Cancel');
   await expect(page.getByText("you weren't charged")).toBeVisible();
-  await captureScreen(page, 'paywall-cancelled');
+  await captureScreen(page, 'paywall-canceled');
 
   await context.setOffline(true);
   await expect(page.getByRole('button', { name: 'Subscribe to Creator' })).toBeDisabled();

@@ -8,3 +8,5 @@ export const QUOTA_UNITS: Record<QuotaName, string> = {
   gradings: 'grading',
   comparisons: 'comparison',
 };
+
+export const QUOTA_NAMES = Object.keys(QUOTA_UNITS) as QuotaName[];

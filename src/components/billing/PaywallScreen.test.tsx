@@ -132,7 +132,7 @@ it('waits for the confirmation when the return link starts the app', async () =>
   expect(await screen.findByText('Confirming your plan')).toBeOnTheScreen();
 });
 
-it('says that a cancelled checkout cost nothing', async () => {
+it('says that a canceled checkout cost nothing', async () => {
   await openPaywall('starter', 'profiles');
   await pressButton('Subscribe to Pro');
 

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Plan } from '@/api/types';
 import { Card, Divider, Icon, Text, Touchable, useIsLargeText } from '@/components/ui';
-import { QUOTA_UNITS, type QuotaName } from '@/lib/quota';
+import { QUOTA_NAMES } from '@/lib/quota';
 import { selectedBorder, spacing } from '@/theme';
-
-const QUOTA_NAMES = Object.keys(QUOTA_UNITS) as QuotaName[];
 
 interface PlanCardProps {
   plan: Plan;

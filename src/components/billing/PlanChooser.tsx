@@ -63,7 +63,7 @@ export function PlanChooser({
     if (id === usage.plan || !billing.isAvailable || subscription?.status === 'past_due') {
       return false;
     }
-    // Choosing Starter means cancelling.
+    // Choosing Starter means canceling.
     return id !== 'starter' || subscription?.cancelsAtPeriodEnd === false;
   }
 

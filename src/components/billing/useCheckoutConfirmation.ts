@@ -26,7 +26,7 @@ function useSuccessMessage(pendingPlan: PlanId | null): string | undefined {
 
   if (plan && plan.id === currentPlanId) return `You're on ${plan.name} now`;
   if (pendingPlan === 'starter' && subscription?.cancelsAtPeriodEnd) {
-    return `Cancelled. Your plan ends on ${formatDate(subscription.currentPeriodEnd)}.`;
+    return `Canceled. Your plan ends on ${formatDate(subscription.currentPeriodEnd)}.`;
   }
   return undefined;
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Switch, Text } from '@/components/ui';
+import { Card, ListRow, Switch } from '@/components/ui';
 import { describeDefaultLimit, type ElementFormValues } from '@/lib/elementForm';
-import { spacing } from '@/theme';
 
 import type { BrandLibrary } from './useBrandLibrary';
 
@@ -27,28 +26,20 @@ export function ElementDefaultField({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.text}>
-        <Text variant="label">Always on</Text>
-        <Text variant="caption" color="textSecondary">
-          {limitMessage ?? 'Selected for each new thumbnail. You can still leave it out.'}
-        </Text>
-      </View>
-      <Switch
-        label="Always on"
-        value={value}
-        disabled={limitMessage !== undefined}
-        onValueChange={onChange}
+      <ListRow
+        title="Always on"
+        subtitle={limitMessage ?? 'Selected for each new thumbnail. You can still leave it out.'}
+        trailing={
+          <Switch
+            label="Always on"
+            value={value}
+            disabled={limitMessage !== undefined}
+            onValueChange={onChange}
+          />
+        }
       />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 
-import { TextField } from '@/components/ui';
-import { countCharacters, getLengthError } from '@/lib/text';
+import { CountedTextField } from '@/components/ui';
 
 interface NameFieldProps {
   placeholder: string;
@@ -11,22 +9,13 @@ interface NameFieldProps {
 
 /** The `name` field of the enclosing FormProvider. */
 export function NameField({ placeholder, maxLength }: NameFieldProps): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController<{ name: string }>({ name: 'name' });
-
   return (
-    <TextField
-      ref={ref}
+    <CountedTextField<{ name: string }>
+      name="name"
       label="Name"
       placeholder={placeholder}
-      counter={`${countCharacters(value)}/${maxLength}`}
-      error={getLengthError(value, maxLength) ?? fieldState.error?.message}
+      characterLimit={maxLength}
       returnKeyType="done"
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
     />
   );
 }

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 
 import type { Config } from '@/api/types';
 import { PlatformPicker } from '@/components/platform/PlatformPicker';
-import { Notice, TextField } from '@/components/ui';
+import { CountedTextField, Notice } from '@/components/ui';
 import type { BrandOptionsState } from '@/hooks/useBrandOptions';
 import type { GenerateFormValues } from '@/lib/generateForm';
-import { countCharacters, getLengthError } from '@/lib/text';
 
 import { ElementPicker } from './ElementPicker';
 import { StyleGrid } from './StyleGrid';
 
 const LONG_TITLE_HINT =
   "That's long for a thumbnail, so we'll shorten it to a few words. You can edit them for free.";
+
+/** Wraps long text so that all of it is visible, while Return still closes the keyboard. */
+const WRAPPING_PROPS: TextInputProps = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+};
 
 interface GenerateFieldsProps {
   control: Control<GenerateFormValues>;
@@ -26,21 +33,23 @@ export function GenerateFields(props: GenerateFieldsProps): ReactElement {
   const { limits } = config;
   return (
     <>
-      <WrappingField
+      <CountedTextField
+        {...WRAPPING_PROPS}
         control={control}
         name="title"
         label="Video title"
         placeholder="Type or paste your title"
-        maxLength={limits.titleLength}
-        getHint={(length) => (length > limits.unshortenedTitleLength ? LONG_TITLE_HINT : undefined)}
+        characterLimit={limits.titleLength}
+        hint={(length) => (length > limits.unshortenedTitleLength ? LONG_TITLE_HINT : undefined)}
       />
-      <WrappingField
+      <CountedTextField
+        {...WRAPPING_PROPS}
         control={control}
         name="prompt"
         label="What should the picture show?"
         placeholder="A sunny street, a coffee…"
-        maxLength={limits.promptLength}
-        emptyCounter="Optional"
+        characterLimit={limits.promptLength}
+        optional
       />
       <Controller
         control={control}
@@ -72,45 +81,6 @@ export function GenerateFields(props: GenerateFieldsProps): ReactElement {
       )}
       <StyleField {...props} />
     </>
-  );
-}
-
-interface WrappingFieldProps {
-  control: Control<GenerateFormValues>;
-  name: 'title' | 'prompt';
-  label: string;
-  placeholder: string;
-  maxLength: number;
-  /** Replaces the counter while the field is empty. */
-  emptyCounter?: string;
-  getHint?: (length: number) => string | undefined;
-}
-
-/** Wraps long text so that all of it is visible, while Return still closes the keyboard. */
-function WrappingField({
-  control,
-  name,
-  maxLength,
-  emptyCounter,
-  getHint,
-  ...props
-}: WrappingFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange } = field;
-  const length = countCharacters(value);
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      multiline
-      submitBehavior="blurAndSubmit"
-      returnKeyType="done"
-      counter={length === 0 && emptyCounter ? emptyCounter : `${length}/${maxLength}`}
-      hint={getHint?.(length)}
-      error={fieldState.error?.message ?? getLengthError(value, maxLength)}
-      value={value}
-      onChangeText={onChange}
-    />
   );
 }
 

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
 
 import type { Config, ThumbnailDetail } from '@/api/types';
 import { PlatformPicker } from '@/components/platform/PlatformPicker';
 import { ThumbnailFrame } from '@/components/thumbnail';
-import { Screen, TextField, type TextFieldProps } from '@/components/ui';
+import { CountedTextField, Screen } from '@/components/ui';
 import { ImageSlot } from '@/components/upload/ImageSlot';
 import { SelectionImage } from '@/components/upload/SelectionImage';
 import { SubmissionScreen } from '@/components/upload/SubmissionScreen';
@@ -13,9 +12,8 @@ import { SubmitFooter } from '@/components/upload/SubmitFooter';
 import { useImageChooser } from '@/components/upload/useImageChooser';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { getSelectionAspectRatio } from '@/lib/imageSelection';
-import { countCharacters } from '@/lib/text';
 
-import { useGradeForm, type GradeFormValues } from './useGradeForm';
+import { useGradeForm } from './useGradeForm';
 
 export const GRADE_TITLE = 'Grade a thumbnail';
 
@@ -96,7 +94,8 @@ export function GradeForm({
       />
       <PlatformPicker value={platform} onChange={setPlatform} />
       {selection && !selection.thumbnail && (
-        <OptionalTextField
+        <CountedTextField
+          optional
           control={control}
           name="title"
           label="Video title"
@@ -105,7 +104,8 @@ export function GradeForm({
           characterLimit={config.limits.titleLength}
         />
       )}
-      <OptionalTextField
+      <CountedTextField
+        optional
         control={control}
         name="brandNote"
         label="Brand note"
@@ -117,34 +117,5 @@ export function GradeForm({
       {chooserSheet}
       {discardDialog}
     </Screen>
-  );
-}
-
-interface OptionalTextFieldProps extends TextFieldProps {
-  control: Control<GradeFormValues>;
-  name: keyof GradeFormValues;
-  characterLimit: number;
-}
-
-function OptionalTextField({
-  control,
-  name,
-  characterLimit,
-  ...props
-}: OptionalTextFieldProps): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      counter={value ? `${countCharacters(value)}/${characterLimit}` : 'Optional'}
-      error={fieldState.error?.message}
-    />
   );
 }

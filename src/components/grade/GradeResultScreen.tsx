@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGrade } from '@/api/grades';
-import { useIsOnline } from '@/api/network';
 import { useThumbnail } from '@/api/thumbnails';
 import type { Grade, ThumbnailDetail } from '@/api/types';
 import { QuotaButton } from '@/components/ai/QuotaButton';
@@ -74,9 +73,6 @@ export function GradeResultScreen({ id }: { id: string }): ReactElement {
 }
 
 function NextActions({ thumbnail }: { thumbnail: ThumbnailDetail }): ReactElement {
-  const isOnline = useIsOnline();
-  const offlineReason = isOnline ? undefined : 'Needs a connection.';
-
   return (
     <Card style={styles.actions}>
       {thumbnail.source === 'generated' && (
@@ -84,8 +80,8 @@ function NextActions({ thumbnail }: { thumbnail: ThumbnailDetail }): ReactElemen
           <ListRow
             icon="text-outline"
             title="Edit headline"
-            subtitle={offlineReason ?? 'Free. Keeps the same picture.'}
-            disabled={!isOnline}
+            subtitle="Free. Keeps the same picture."
+            requiresConnection
             onPress={() => router.push(`/headline/${thumbnail.id}`)}
           />
           <Divider />
@@ -94,8 +90,8 @@ function NextActions({ thumbnail }: { thumbnail: ThumbnailDetail }): ReactElemen
       <ListRow
         icon="git-compare-outline"
         title="Compare with…"
-        subtitle={offlineReason ?? 'See if another option beats it.'}
-        disabled={!isOnline}
+        subtitle="See if another option beats it."
+        requiresConnection
         onPress={() => router.push({ pathname: '/compare', params: { thumbAId: thumbnail.id } })}
       />
     </Card>

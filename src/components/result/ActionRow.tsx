@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useIsOnline } from '@/api/network';
 import { Card, ListRow, type IconName } from '@/components/ui';
 import { colors } from '@/theme';
 
@@ -14,15 +13,14 @@ interface ActionRowProps {
 }
 
 /** A card with one action that needs the server. Offline, it is disabled and says why. */
-export function ActionRow({ subtitle, loading = false, ...props }: ActionRowProps): ReactElement {
-  const isOnline = useIsOnline();
+export function ActionRow({ loading = false, ...props }: ActionRowProps): ReactElement {
   return (
     <Card style={styles.card}>
       <ListRow
         {...props}
-        subtitle={isOnline ? subtitle : 'Needs a connection.'}
+        requiresConnection
         trailing={loading ? <ActivityIndicator color={colors.accent} /> : undefined}
-        disabled={!isOnline || loading}
+        disabled={loading}
       />
     </Card>
   );

@@ -47,7 +47,6 @@ function SignOutRow(): ReactElement {
 }
 
 function DeleteAccountRow(): ReactElement {
-  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: deleteAccount,
@@ -64,9 +63,9 @@ function DeleteAccountRow(): ReactElement {
       <ListRow
         icon="trash-outline"
         title="Delete account"
-        subtitle={isOnline ? 'Erases all your data' : 'Needs a connection'}
+        subtitle="Erases all your data"
         destructive
-        disabled={!isOnline}
+        requiresConnection
         onPress={openDialog}
       />
       <ConfirmDialog

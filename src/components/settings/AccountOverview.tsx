@@ -12,7 +12,7 @@ import {
 import { radii, spacing } from '@/theme';
 
 import { AccountCard } from './AccountCard';
-import { PlanCard } from './PlanCard';
+import { CurrentPlanCard } from './CurrentPlanCard';
 
 export function AccountOverview(): ReactElement {
   const me = useMe();
@@ -33,7 +33,7 @@ export function AccountOverview(): ReactElement {
       <AccountCard user={me.data} />
       <View style={styles.section}>
         <SectionHeader title="Your plan" />
-        <PlanCard usage={usage.data} />
+        <CurrentPlanCard usage={usage.data} />
       </View>
     </>
   );

@@ -105,7 +105,7 @@ describe('sign out', () => {
 });
 
 describe('delete account', () => {
-  it('sends no request when cancelled', async () => {
+  it('sends no request when canceled', async () => {
     const { api } = await renderSettings();
 
     await pressButton(/Delete account/);

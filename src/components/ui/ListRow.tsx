@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/api/network';
 import { sizes, spacing, type ColorName } from '@/theme';
 
 import { useIsSingleColumn } from './fontScale';
@@ -17,6 +18,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  /** Offline, disables the row and replaces `subtitle` with the reason. */
+  requiresConnection?: boolean;
   destructive?: boolean;
 }
 
@@ -29,33 +32,37 @@ export function ListRow({
   trailing,
   onPress,
   disabled = false,
+  requiresConnection = false,
   destructive = false,
 }: ListRowProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
+  const isUnreachable = !useIsOnline() && requiresConnection;
+  const isDisabled = disabled || isUnreachable;
+  const detail = isUnreachable ? 'Needs a connection.' : subtitle;
   const titleColor: ColorName = destructive ? 'accent' : 'text';
   const content = (
     <>
       {leading}
       {icon && !isSingleColumn && (
-        <Icon name={icon} size={24} color={disabled ? 'neutralFill' : 'accent'} />
+        <Icon name={icon} size={24} color={isDisabled ? 'neutralFill' : 'accent'} />
       )}
       <View style={styles.text}>
-        <Text variant="label" color={disabled ? 'textSecondary' : titleColor}>
+        <Text variant="label" color={isDisabled ? 'textSecondary' : titleColor}>
           {title}
         </Text>
-        {subtitle ? (
+        {detail ? (
           <Text variant="caption" color="textSecondary">
-            {subtitle}
+            {detail}
           </Text>
         ) : null}
       </View>
-      {trailing ?? (onPress && !disabled && <Icon name="chevron-forward" size={18} />)}
+      {trailing ?? (onPress && !isDisabled && <Icon name="chevron-forward" size={18} />)}
     </>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );

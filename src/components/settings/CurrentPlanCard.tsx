@@ -4,17 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBilling, useOpenBillingPortal } from '@/api/billing';
 import { describeError } from '@/api/errors';
-import { useIsOnline } from '@/api/network';
 import type { Usage } from '@/api/types';
 import { Card, Divider, ListRow, showToast, Text } from '@/components/ui';
 import { useCurrentPlan } from '@/hooks/useCurrentPlan';
+import { QUOTA_NAMES } from '@/lib/quota';
 import { spacing } from '@/theme';
 
 import { describeRenewal } from './describeRenewal';
 
-const ALLOWANCES = ['generations', 'gradings', 'comparisons'] as const;
-
-export function PlanCard({ usage }: { usage: Usage }): ReactElement {
+export function CurrentPlanCard({ usage }: { usage: Usage }): ReactElement {
   const billing = useBilling();
   const subscription = billing.data?.subscription;
   const planName = useCurrentPlan()?.name;
@@ -37,7 +35,7 @@ export function PlanCard({ usage }: { usage: Usage }): ReactElement {
         Included each month
       </Text>
       <View style={styles.allowances}>
-        {ALLOWANCES.map((name) => (
+        {QUOTA_NAMES.map((name) => (
           <View key={name} accessible style={styles.allowance}>
             <Text variant="scoreSmall">{usage[name].limit}</Text>
             <Text variant="caption" color="textSecondary">
@@ -64,7 +62,6 @@ export function PlanCard({ usage }: { usage: Usage }): ReactElement {
 }
 
 function ManageSubscriptionRow(): ReactElement {
-  const isOnline = useIsOnline();
   const portal = useOpenBillingPortal();
 
   function openPortal(): void {
@@ -78,8 +75,9 @@ function ManageSubscriptionRow(): ReactElement {
     <ListRow
       icon="card-outline"
       title="Manage subscription"
-      subtitle={isOnline ? 'Payment method, invoices or cancel' : 'Needs a connection'}
-      disabled={!isOnline || portal.isPending}
+      subtitle="Payment method, invoices or cancel"
+      requiresConnection
+      disabled={portal.isPending}
       onPress={openPortal}
     />
   );
