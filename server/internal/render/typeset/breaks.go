@@ -14,20 +14,28 @@ import (
 type breakKind int
 
 const (
-	graphemeBreak breakKind = iota
+	noBreak breakKind = iota
+	graphemeBreak
+	// kanaBreak is inside a Japanese word, at a position that UAX #14 allows.
+	kanaBreak
 	syllableBreak
 	wordBreak
 	typedBreak
 )
 
 // minSplitWidths is the width, in ems, above which a word may be split at a break of a lower kind.
-var minSplitWidths = map[breakKind]float64{syllableBreak: 5.5, graphemeBreak: 8}
+var minSplitWidths = map[breakKind]float64{syllableBreak: 5.5, kanaBreak: 8, graphemeBreak: 8}
 
-// Thai has no spaces between words, and finding them takes a dictionary. These characters start or end a syllable.
+// Thai has no spaces between words, and finding them takes a dictionary. These characters start or end a syllable,
+// or cannot start one.
 const (
-	thaiLeadingVowels = "เแโใไ"
-	thaiFinalSigns    = "ะำๆ"
+	thaiFollowingSigns = "ะาๅๆฯ"
+	thaiLeadingVowels  = "เแโใไ"
+	thaiFinalSigns     = "ะำๆ"
 )
+
+// honorificPrefix belongs to the Japanese word that follows it, unlike other hiragana.
+const honorificPrefix = 'お'
 
 // costTolerance makes rounding error a tie, which the arrangement with the longer first lines wins.
 const costTolerance = 1e-6
@@ -49,13 +57,48 @@ func (p *paragraph) classifyBreaks(textSegmenter *segmenter.Segmenter, typedLine
 	}
 
 	for index := 1; index < len(p.graphemes); index++ {
-		previous, current := p.graphemes[index-1], &p.graphemes[index]
-		current.breakBefore = kindByOffset[current.offset]
-		isInsideWord := current.breakBefore == wordBreak && continuesWord(previous, *current)
-		isThaiSyllable := current.breakBefore == graphemeBreak && startsThaiSyllable(previous, *current)
-		if isInsideWord || isThaiSyllable {
-			current.breakBefore = syllableBreak
+		kind, isAllowed := kindByOffset[p.graphemes[index].offset]
+		switch {
+		case !isAllowed:
+			kind = classifyForcedBreak(p.graphemes[index-1], p.graphemes[index])
+		case kind == wordBreak:
+			kind = p.classifyAllowedBreak(index)
 		}
+		p.graphemes[index].breakBefore = kind
+	}
+}
+
+// classifyAllowedBreak ranks the break before the grapheme at index, which UAX #14 allows.
+func (p *paragraph) classifyAllowedBreak(index int) breakKind {
+	previous, current := p.graphemes[index-1], p.graphemes[index]
+	switch {
+	case p.isHonorificPrefix(index - 1):
+		return kanaBreak
+	case p.isHonorificPrefix(index), !continuesWord(previous, current):
+		return wordBreak
+	case current.script == language.Hiragana, current.script == language.Katakana:
+		return kanaBreak
+	default:
+		return syllableBreak
+	}
+}
+
+func (p *paragraph) isHonorificPrefix(index int) bool {
+	return p.graphemes[index].runes[0] == honorificPrefix &&
+		index+1 < len(p.graphemes) && p.graphemes[index+1].script == language.Han
+}
+
+// classifyForcedBreak ranks a break that UAX #14 does not offer, which is every break inside Thai text.
+func classifyForcedBreak(previous, current grapheme) breakKind {
+	switch {
+	case current.script != language.Thai:
+		return graphemeBreak
+	case strings.ContainsRune(thaiLeadingVowels, previous.runes[0]), strings.ContainsRune(thaiFollowingSigns, current.runes[0]):
+		return noBreak
+	case strings.ContainsRune(thaiLeadingVowels, current.runes[0]), strings.ContainsAny(string(previous.runes), thaiFinalSigns):
+		return syllableBreak
+	default:
+		return graphemeBreak
 	}
 }
 
@@ -71,11 +114,6 @@ func continuesWord(previous, current grapheme) bool {
 	default:
 		return !previous.isSpace()
 	}
-}
-
-func startsThaiSyllable(previous, current grapheme) bool {
-	return current.script == language.Thai && !strings.ContainsRune(thaiFinalSigns, current.runes[0]) &&
-		(strings.ContainsRune(thaiLeadingVowels, current.runes[0]) || strings.ContainsAny(string(previous.runes), thaiFinalSigns))
 }
 
 // lineBreaker chooses line breaks from approximate grapheme widths.

@@ -57,6 +57,8 @@ func TestLayoutBreaksLines(t *testing.T) {
 		"where they were typed":      {"My\nfirst vlog", []string{"My", "first vlog"}},
 		"at spaces before hyphens":   {"10-minute pizza", []string{"10-minute", "pizza"}},
 		"between Japanese phrases":   {"東京で朝ごはん", []string{"東京で", "朝ごはん"}},
+		"not inside a katakana word": {"ショッピングモールでチャレンジ", []string{"ショッピングモールで", "チャレンジ"}},
+		"before an honorific prefix": {"教えてくれないお金の増やし方", []string{"教えてくれない", "お金の増やし方"}},
 		"between Korean words":       {"최고의 아침식사", []string{"최고의", "아침식사"}},
 		"between Thai syllables":     {"ครั้งแรกในชีวิตเที่ยว", []string{"ครั้งแรก", "ในชีวิตเที่ยว"}},
 		"not inside a legible word":  {"Internationalization", []string{"Internationalization"}},
@@ -67,6 +69,24 @@ func TestLayoutBreaksLines(t *testing.T) {
 			assert.Equal(t, testCase.expected, listLines(layOut(t, testCase.text, "poppins")))
 		})
 	}
+}
+
+func TestLayoutNeverSeparatesACharacterFromTheOneItDependsOn(t *testing.T) {
+	t.Parallel()
+	const invalidLineStarts, invalidLineEnds = "、。！？」ーっゃョッะาๆ", "「เแโใไ"
+	words := []string{
+		"「東京」", "ちょっと", "しゃしん、", "ショッピング", "ラーメン。", "本当？", "必吃！", "เที่ยว", "โทรศัพท์", "ราคา", "ง่ายๆ", "ไป", "แนะนำ", "ครอบครัว",
+	}
+	rapid.Check(t, func(t *rapid.T) {
+		text := strings.Join(rapid.SliceOfN(rapid.SampledFrom(words), 1, 16).Draw(t, "words"), "")
+
+		block, err := typeset.Layout(text, generateOptions().Draw(t, "options"))
+
+		require.NoError(t, err)
+		for _, line := range listLines(block) {
+			require.Equal(t, line, strings.TrimRight(strings.TrimLeft(line, invalidLineStarts), invalidLineEnds))
+		}
+	})
 }
 
 func TestLayoutSplitsAWordThatWouldBeIllegible(t *testing.T) {
