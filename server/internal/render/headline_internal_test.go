@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"image"
 	"image/color"
-	"math"
 	"slices"
 	"strings"
 	"testing"
@@ -40,38 +39,55 @@ func createScene(size image.Point) raster.Canvas {
 	return raster.Flatten(imagetest.CreateNoise(24, 24)).Fill(size)
 }
 
+func createBackgrounds(platform catalog.Platform) map[string]raster.Canvas {
+	size := image.Pt(platform.Width, platform.Height)
+	createSolid := func(fill color.NRGBA) raster.Canvas {
+		return raster.Flatten(imagetest.CreateSolid(2, 2, fill)).Fill(size)
+	}
+	return map[string]raster.Canvas{
+		"white": createSolid(white), "black": createSolid(black), "gray": createSolid(shiftColor(black, 50)),
+		"noise": raster.Flatten(imagetest.CreateNoise(size.X, size.Y)), "scene": createScene(size),
+	}
+}
+
 func cloneCanvas(canvas raster.Canvas) raster.Canvas {
 	return canvas.Fill(canvas.Rect.Size())
 }
 
-// measureWorstContrast compares the inside of the glyphs with each sampled pixel of the band around them. Pixels
-// whose 2×2 chroma block crosses an edge are antialiased, so they are skipped.
-func measureWorstContrast(t *testing.T, canvas raster.Canvas, prepared headline, glyphs *image.Alpha) float64 {
+// sampleLuminances returns the sorted luminances inside the glyphs and in the band around them. Pixels whose 2×2
+// chroma block crosses an edge are antialiased, so they are skipped.
+func sampleLuminances(t *testing.T, pixels image.Image, prepared headline, glyphs *image.Alpha) (inside, around []float64) {
 	t.Helper()
 	hasCoverage := func(mask *image.Alpha, x, y int, coverage uint8) bool {
 		return mask.AlphaAt(x, y).A == coverage && mask.AlphaAt(x+1, y).A == coverage &&
 			mask.AlphaAt(x, y+1).A == coverage && mask.AlphaAt(x+1, y+1).A == coverage
 	}
-	var inside, around []float64
 	for y := glyphs.Rect.Min.Y &^ 1; y < glyphs.Rect.Max.Y; y += 6 {
 		for x := glyphs.Rect.Min.X &^ 1; x < glyphs.Rect.Max.X; x += 6 {
 			if hasCoverage(glyphs, x, y, 255) {
-				inside = append(inside, calculateLuminance(imagetest.GetColor(canvas, x, y)))
+				inside = append(inside, calculateLuminance(imagetest.GetColor(pixels, x, y)))
 			} else if hasCoverage(prepared.Outline, x, y, 255) && hasCoverage(prepared.Text, x, y, 0) && hasCoverage(prepared.Accent, x, y, 0) {
-				around = append(around, calculateLuminance(imagetest.GetColor(canvas, x, y)))
+				around = append(around, calculateLuminance(imagetest.GetColor(pixels, x, y)))
 			}
 		}
 	}
 	require.NotEmpty(t, inside)
 	require.NotEmpty(t, around)
+	slices.Sort(inside)
+	slices.Sort(around)
+	return inside, around
+}
 
-	worst := math.Inf(1)
-	for _, fill := range []float64{slices.Min(inside), slices.Max(inside)} {
-		for _, luminance := range around {
-			worst = min(worst, calculateContrast(fill, luminance))
+// listContrasts returns the contrast of each of fills with each of backdrops, lowest first.
+func listContrasts(fills, backdrops []float64) []float64 {
+	var contrasts []float64
+	for _, fill := range fills {
+		for _, backdrop := range backdrops {
+			contrasts = append(contrasts, calculateContrast(fill, backdrop))
 		}
 	}
-	return worst
+	slices.Sort(contrasts)
+	return contrasts
 }
 
 func TestHeadlineHasContrastInEveryStyleOnEveryPlatformAndBackground(t *testing.T) {
@@ -79,14 +95,7 @@ func TestHeadlineHasContrastInEveryStyleOnEveryPlatformAndBackground(t *testing.
 	for _, platform := range catalog.Platforms {
 		t.Run(platform.ID, func(t *testing.T) {
 			t.Parallel()
-			size := image.Pt(platform.Width, platform.Height)
-			createSolid := func(fill color.NRGBA) raster.Canvas {
-				return raster.Flatten(imagetest.CreateSolid(2, 2, fill)).Fill(size)
-			}
-			backgrounds := map[string]raster.Canvas{
-				"white": createSolid(white), "black": createSolid(black), "gray": createSolid(shiftColor(black, 50)),
-				"noise": raster.Flatten(imagetest.CreateNoise(size.X, size.Y)), "scene": createScene(size),
-			}
+			backgrounds := createBackgrounds(platform)
 			for _, style := range catalog.Styles {
 				prepared := prepareStyledHeadline(t, "48 hours in Bali", style.ID, platform)
 				for name, background := range backgrounds {
@@ -95,11 +104,37 @@ func TestHeadlineHasContrastInEveryStyleOnEveryPlatformAndBackground(t *testing.
 					prepared.draw(canvas)
 
 					for _, glyphs := range []*image.Alpha{prepared.Text, prepared.Accent} {
-						assert.GreaterOrEqual(t, measureWorstContrast(t, canvas, prepared, glyphs), requiredContrast, "%s on %s", style.ID, name)
+						inside, around := sampleLuminances(t, canvas, prepared, glyphs)
+						contrasts := listContrasts([]float64{slices.Min(inside), slices.Max(inside)}, around)
+						assert.GreaterOrEqual(t, contrasts[0], requiredContrast, "%s on %s", style.ID, name)
 					}
 				}
 			}
 		})
+	}
+}
+
+// JPEG ringing shifts single pixels along every edge, so this compares the median fill with 99% of the band.
+func TestHeadlineKeepsItsContrastInTheEncodedFile(t *testing.T) {
+	t.Parallel()
+	platform := catalog.Platforms[0]
+	backgrounds := createBackgrounds(platform)
+	for _, style := range catalog.Styles {
+		prepared := prepareStyledHeadline(t, "48 hours in Bali", style.ID, platform)
+		for _, name := range []string{"white", "scene"} {
+			canvas := cloneCanvas(backgrounds[name])
+			prepared.draw(canvas)
+
+			file, err := encodeWithinLimit(canvas)
+
+			require.NoError(t, err)
+			decoded := imagetest.Decode(t, file)
+			for _, glyphs := range []*image.Alpha{prepared.Text, prepared.Accent} {
+				inside, around := sampleLuminances(t, decoded, prepared, glyphs)
+				contrasts := listContrasts([]float64{inside[len(inside)/2]}, around)
+				assert.GreaterOrEqual(t, contrasts[len(contrasts)/100], requiredContrast, "%s on %s", style.ID, name)
+			}
+		}
 	}
 }
 
