@@ -91,10 +91,12 @@ func encodeWithinLimit(canvas raster.Canvas) ([]byte, error) {
 	}
 }
 
-// encodePNG writes 8 bits a channel, whatever the layout of pixels.
+// encodePNG writes 8 bits a channel, whatever the layout of pixels. The default compression level would take two
+// to three times as long, for a file that is about a tenth smaller.
 func encodePNG(pixels image.Image) ([]byte, error) {
 	var encoded bytes.Buffer
-	if err := png.Encode(&encoded, imaging.Clone(pixels)); err != nil {
+	encoder := png.Encoder{CompressionLevel: png.BestSpeed}
+	if err := encoder.Encode(&encoded, imaging.Clone(pixels)); err != nil {
 		return nil, fmt.Errorf("encode PNG: %w", err)
 	}
 	return encoded.Bytes(), nil
