@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Text, Touchable, useFontScale } from '@/components/ui';
 import { calculateContrast } from '@/lib/color';
 import { colors as themeColors, radii, sizes, spacing } from '@/theme';
+
+/** The width of a hex code at the normal text size. Larger text wraps the slots. */
+const MIN_SLOT_WIDTH = 48;
 
 interface ColorSlotsProps {
   colors: string[];
@@ -14,12 +17,13 @@ interface ColorSlotsProps {
 
 /** The chosen colors in order, followed by the free slots. Pressing a color removes it. */
 export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsProps): ReactElement {
+  const cellStyle = [styles.cell, { minWidth: MIN_SLOT_WIDTH * useFontScale() }];
   return (
     <View style={styles.row}>
       {colors.map((color) => {
         const contentColor = selectContentColor(color);
         return (
-          <View key={color} style={styles.cell}>
+          <View key={color} style={cellStyle}>
             <Touchable
               aria-label={`Remove ${color}`}
               onPress={() => onRemove(color)}
@@ -28,7 +32,6 @@ export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsPro
               <Icon name="close" size={16} color={contentColor} />
               <Text
                 variant="captionStrong"
-                allowFontScaling={false}
                 numberOfLines={1}
                 color={contentColor}
                 style={styles.code}
@@ -40,7 +43,7 @@ export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsPro
         );
       })}
       {Array.from({ length: slotCount - colors.length }, (_, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={cellStyle}>
           {index === 0 ? (
             <Touchable
               aria-label="Type a hex code"
@@ -66,10 +69,11 @@ function selectContentColor(background: string): 'text' | 'textInverse' {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs + 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
   cell: { flex: 1 },
   slot: {
-    height: sizes.control,
+    minHeight: sizes.control,
+    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.frame,

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Controller, useController, useForm, useWatch, type Control } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Config, Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
-import { Button, FieldError, Screen, showToast, Text, TextField } from '@/components/ui';
+import { Button, CountedTextField, FieldError, Screen, showToast, Text } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import {
@@ -17,9 +17,7 @@ import {
   describeVersionError,
   getInitialHeadline,
   isHeadlineChanged,
-  type HeadlineValues,
 } from '@/lib/headline';
-import { countCharacters, getLengthError } from '@/lib/text';
 
 import { HeadlinePreview } from './HeadlinePreview';
 import { PositionPicker } from './PositionPicker';
@@ -34,6 +32,7 @@ interface HeadlineScreenProps {
 
 export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): ReactElement {
   const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
   const createVersion = useCreateVersion();
   const form = useForm({
     defaultValues: getInitialHeadline(thumbnail),
@@ -88,11 +87,17 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
       }
     >
       <HeadlinePreview thumbnail={thumbnail} preview={preview} />
-      <HeadlineField
+      <CountedTextField
         control={control}
-        maxLength={config.limits.headlineLength}
+        name="text"
+        label="Headline"
+        multiline
+        characterLimit={config.limits.headlineLength}
         editable={!isRemoving}
-        previewError={preview.isHeadlineOmitted ? UNDRAWABLE_MESSAGE : undefined}
+        containerStyle={isRemoving && styles.disabled}
+        // Without the hint, a short window shows the preview and the positions together.
+        hint={isShortWindow ? undefined : 'Three to five words read best. Return adds a line.'}
+        error={preview.isHeadlineOmitted ? UNDRAWABLE_MESSAGE : undefined}
       />
       <Controller
         control={control}
@@ -108,40 +113,6 @@ function getFooterNote(isOnline: boolean, hasPreviewFailed: boolean): string {
   if (!isOnline) return 'Editing needs a connection.';
   if (hasPreviewFailed) return "The preview didn't load. You can still apply.";
   return 'The original stays in your gallery.';
-}
-
-interface HeadlineFieldProps {
-  control: Control<HeadlineValues>;
-  maxLength: number;
-  editable: boolean;
-  previewError?: string;
-}
-
-function HeadlineField({
-  control,
-  maxLength,
-  editable,
-  previewError,
-}: HeadlineFieldProps): ReactElement {
-  // Without the hint, a short window shows the preview and the positions together.
-  const isShortWindow = useIsShortWindow();
-  const { field, fieldState } = useController({ control, name: 'text' });
-  const { ref, value, onChange } = field;
-  const error = fieldState.error?.message ?? getLengthError(value, maxLength) ?? previewError;
-  return (
-    <TextField
-      ref={ref}
-      multiline
-      editable={editable}
-      containerStyle={!editable && styles.disabled}
-      label="Headline"
-      counter={`${countCharacters(value)}/${maxLength}`}
-      hint={isShortWindow ? undefined : 'Three to five words read best. Return adds a line.'}
-      error={editable ? error : undefined}
-      value={value}
-      onChangeText={onChange}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ export function CountedTextField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const characterCount = countCharacters(value);
-  const error = getLengthError(value, characterLimit) ?? fieldState.error?.message;
+  const error = getLengthError(value, characterLimit) ?? fieldState.error?.message ?? props.error;
 
   return (
     <TextField
