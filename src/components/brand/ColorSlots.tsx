@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, useFontScale } from '@/components/ui';
+import { Icon, Text, Touchable, useFontScale, useIconScale } from '@/components/ui';
 import { calculateContrast } from '@/lib/color';
 import { colors as themeColors, radii, sizes, spacing } from '@/theme';
 
@@ -18,6 +18,7 @@ interface ColorSlotsProps {
 /** The chosen colors in order, followed by the free slots. Pressing a color removes it. */
 export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsProps): ReactElement {
   const cellStyle = [styles.cell, { minWidth: MIN_SLOT_WIDTH * useFontScale() }];
+  const slotStyle = [styles.slot, { minHeight: sizes.control * useIconScale() }];
   return (
     <View style={styles.row}>
       {colors.map((color) => {
@@ -27,7 +28,7 @@ export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsPro
             <Touchable
               aria-label={`Remove ${color}`}
               onPress={() => onRemove(color)}
-              style={[styles.slot, { backgroundColor: color }]}
+              style={[slotStyle, { backgroundColor: color }]}
             >
               <Icon name="close" size={16} color={contentColor} />
               <Text
@@ -48,12 +49,12 @@ export function ColorSlots({ colors, slotCount, onRemove, onAdd }: ColorSlotsPro
             <Touchable
               aria-label="Type a hex code"
               onPress={onAdd}
-              style={[styles.slot, styles.freeSlot]}
+              style={[slotStyle, styles.freeSlot]}
             >
               <Icon name="add" color="textSecondary" />
             </Touchable>
           ) : (
-            <View style={[styles.slot, styles.freeSlot]} />
+            <View style={[slotStyle, styles.freeSlot]} />
           )}
         </View>
       ))}
@@ -72,8 +73,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
   cell: { flex: 1 },
   slot: {
-    minHeight: sizes.control,
-    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.frame,

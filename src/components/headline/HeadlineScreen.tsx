@@ -8,7 +8,15 @@ import { getErrorCode } from '@/api/errors';
 import { useIsOnline } from '@/api/network';
 import type { Config, Thumbnail } from '@/api/types';
 import { useCreateVersion } from '@/api/versions';
-import { Button, CountedTextField, FieldError, Screen, showToast, Text } from '@/components/ui';
+import {
+  Button,
+  CountedTextField,
+  FieldError,
+  Screen,
+  showToast,
+  Text,
+  useIsLargeText,
+} from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import {
@@ -33,6 +41,7 @@ interface HeadlineScreenProps {
 export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): ReactElement {
   const isOnline = useIsOnline();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const createVersion = useCreateVersion();
   const form = useForm({
     defaultValues: getInitialHeadline(thumbnail),
@@ -48,6 +57,7 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
     compute: (values) => isHeadlineChanged(thumbnail, values),
   });
   const isRemoving = useWatch({ control, name: 'position' }) === 'none';
+  const action = isRemoving ? 'Remove' : 'Apply';
   const isAtEditLimit = getErrorCode(createVersion.error) === 'conflict';
   const versionId = createVersion.data?.id;
   const { discardDialog } = useDiscardGuard(Boolean(formState.dirtyFields.text) && !versionId);
@@ -78,7 +88,8 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
             </Text>
           )}
           <Button
-            label={isRemoving ? 'Remove headline · Free' : 'Apply headline · Free'}
+            label={isLargeText ? `${action} · Free` : `${action} headline · Free`}
+            aria-label={`${action} headline · Free`}
             disabled={!isOnline || !isChanged || isAtEditLimit || isUndrawable}
             loading={createVersion.isPending || createVersion.isSuccess}
             onPress={submitForm}
