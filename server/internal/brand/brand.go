@@ -46,13 +46,13 @@ func NewService(dependencies Dependencies) *Service {
 	return &Service{dependencies}
 }
 
-// runAsPro runs function under the user's lock if the user is on Pro.
-func (s *Service) runAsPro(ctx context.Context, userID uuid.UUID, function func(tx *gorm.DB) error) error {
+// runAsPro runs change under the user's lock if the user is on Pro.
+func (s *Service) runAsPro(ctx context.Context, userID uuid.UUID, change func(tx *gorm.DB) error) error {
 	return user.RunLocked(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, account user.User) error {
 		if err := account.RequirePro("changing profiles and elements"); err != nil {
 			return err
 		}
-		return function(tx)
+		return change(tx)
 	})
 }
 

@@ -45,11 +45,14 @@ func takeElements(tx *gorm.DB, account user.User, ids []uuid.UUID) ([]Element, e
 	if len(ids) > MaxElementsPerGeneration {
 		return nil, apperror.NewInvalidField("elementIds", "count %d exceeds limit %d", len(ids), MaxElementsPerGeneration)
 	}
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	if err := account.RequirePro("elementIds"); err != nil {
+		return nil, err
+	}
 	var elements []Element
 	for index, id := range ids {
-		if err := account.RequirePro("elementIds"); err != nil {
-			return nil, err
-		}
 		if slices.Contains(ids[:index], id) {
 			return nil, apperror.NewInvalidField("elementIds", "contains %s twice", id)
 		}

@@ -53,7 +53,7 @@ func (r *Renderer) RenderThumbnail(ctx context.Context, request Request) (Result
 	return renderInSlot(ctx, r.renderSlots, request, encodeWithPreview)
 }
 
-// RenderForScreen returns the picture of RenderThumbnail, reduced to a phone's screen and without a preview.
+// RenderForScreen returns the image of RenderThumbnail, reduced to a phone's screen and without a preview.
 func (r *Renderer) RenderForScreen(ctx context.Context, request Request) (Result, error) {
 	return renderInSlot(ctx, r.screenSlots, request, encodeForScreen)
 }

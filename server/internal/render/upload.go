@@ -39,7 +39,7 @@ type uploadRules struct {
 // metadata and at most 1280 px on the long side. A file that is refused gives an apperror that names the cause.
 func (r *Renderer) NormalizeUpload(ctx context.Context, file io.ReadSeeker) (Result, error) {
 	rules := uploadRules{maxBytes: MaxUploadBytes, maxLongSide: uploadLongSide, acceptsWebP: true}
-	return r.normalize(ctx, file, rules, func(pixels image.Image) (Result, error) {
+	return r.normalizeFile(ctx, file, rules, func(pixels image.Image) (Result, error) {
 		return encodeWithPreview(raster.Flatten(pixels))
 	})
 }
@@ -47,7 +47,7 @@ func (r *Renderer) NormalizeUpload(ctx context.Context, file io.ReadSeeker) (Res
 // NormalizeElement is NormalizeUpload for a brand element: it returns a PNG that keeps transparency, and no preview.
 func (r *Renderer) NormalizeElement(ctx context.Context, file io.ReadSeeker) (Result, error) {
 	rules := uploadRules{maxBytes: MaxElementBytes, maxLongSide: elementLongSide}
-	return r.normalize(ctx, file, rules, func(pixels image.Image) (Result, error) {
+	return r.normalizeFile(ctx, file, rules, func(pixels image.Image) (Result, error) {
 		encoded, err := encodePNG(pixels)
 		return Result{Image: encoded, Width: pixels.Bounds().Dx(), Height: pixels.Bounds().Dy()}, err
 	})
@@ -75,9 +75,9 @@ func (r *Renderer) DownscaleForGrading(ctx context.Context, file []byte) ([]byte
 	return canvas.EncodeJPEG(imageQuality)
 }
 
-// normalize checks the limits before it waits for a slot, so a refusal is quick however busy the decoders are, and
+// normalizeFile checks the limits before it waits for a slot, so a refusal is quick however busy the decoders are, and
 // loads the file only after, so waiting uploads take no memory.
-func (r *Renderer) normalize(
+func (r *Renderer) normalizeFile(
 	ctx context.Context, file io.ReadSeeker, rules uploadRules, encode func(image.Image) (Result, error),
 ) (Result, error) {
 	byteCount, err := file.Seek(0, io.SeekEnd)

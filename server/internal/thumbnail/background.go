@@ -10,7 +10,7 @@ import (
 	"thumbstamp/server/internal/media"
 )
 
-// Background is what a generation's versions share: the model's picture and copies of the brand values, which
+// Background is what a generation's versions share: the model's image and copies of the brand values, which
 // therefore outlive the profile and the elements.
 type Background struct {
 	ID        uuid.UUID
@@ -40,10 +40,10 @@ func takeBackground(db *gorm.DB, generated Thumbnail) (Background, error) {
 	return database.TakeOwned[Background](db, "background", generated.UserID, *generated.BackgroundID)
 }
 
-func (s *Service) readBackgroundFiles(ctx context.Context, source Background) (media.Files, error) {
+func (s *Service) readBackgroundFiles(ctx context.Context, background Background) (media.Files, error) {
 	files := media.Files{}
-	for _, key := range source.listImageKeys() {
-		file, err := s.Media.Read(ctx, source.UserID, key)
+	for _, key := range background.listImageKeys() {
+		file, err := s.Media.Read(ctx, background.UserID, key)
 		if err != nil {
 			return nil, err
 		}

@@ -52,11 +52,11 @@ func deleteUnusedBackground(tx *gorm.DB, id *uuid.UUID) ([]string, error) {
 	if id == nil {
 		return nil, nil
 	}
-	var source Background
+	var background Background
 	deleted := tx.Clauses(clause.Returning{}).
-		Delete(&source, "id = ? AND NOT EXISTS (SELECT FROM thumbnails WHERE background_id = backgrounds.id)", *id)
+		Delete(&background, "id = ? AND NOT EXISTS (SELECT FROM thumbnails WHERE background_id = backgrounds.id)", *id)
 	if deleted.RowsAffected == 0 {
 		return nil, deleted.Error
 	}
-	return source.listImageKeys(), deleted.Error
+	return background.listImageKeys(), deleted.Error
 }

@@ -23,7 +23,7 @@ const shorteningGracePeriod = 500 * time.Millisecond
 
 var shortenedTitleRule = text.Rule{Field: "headline", MaxLength: MaxHeadlineLength, IsRequired: true}
 
-// processGeneration has the model paint a background, draws on it and saves the files.
+// processGeneration has the model generate a background, draws on it and saves the files.
 func (s *Service) processGeneration(ctx context.Context, attempt *job.Attempt) (job.Outcome, error) {
 	var payload generationPayload
 	if err := attempt.DecodePayload(&payload); err != nil {
@@ -39,19 +39,19 @@ func (s *Service) processGeneration(ctx context.Context, attempt *job.Attempt) (
 
 	waitForHeadline := s.startHeadline(ctx, thumbnail.Title, payload.RequestedHeadline)
 	modelStartTime := time.Now()
-	picture, err := s.AI.GenerateImage(ctx, buildImageRequest(thumbnail, profile, layers, motifs))
+	backgroundImage, err := s.AI.GenerateImage(ctx, buildImageRequest(thumbnail, profile, layers, motifs))
 	attempt.RecordModelLatency(modelStartTime)
 	if err != nil {
 		return job.Outcome{}, err
 	}
 
 	attempt.ReportStage(ctx, job.Rendering)
-	source := Background{
-		ID: uuid.New(), UserID: thumbnail.UserID, ImageKey: files.Add(picture, media.Internal), Layers: layers,
+	background := Background{
+		ID: uuid.New(), UserID: thumbnail.UserID, ImageKey: files.Add(backgroundImage, media.Internal), Layers: layers,
 		Colors: append([]string{}, profile.Colors...), FontIDs: append([]string{}, profile.Fonts...),
 	}
-	thumbnail.BackgroundID, thumbnail.Headline = &source.ID, waitForHeadline()
-	result, err := s.Renderer.RenderThumbnail(ctx, thumbnail.buildRenderRequest(source, files))
+	thumbnail.BackgroundID, thumbnail.Headline = &background.ID, waitForHeadline()
+	result, err := s.Renderer.RenderThumbnail(ctx, thumbnail.buildRenderRequest(background, files))
 	if errors.Is(err, render.ErrInvalidBackground) {
 		return job.Outcome{}, fmt.Errorf("%w: %w", ai.ErrUnavailable, err)
 	}
@@ -65,7 +65,7 @@ func (s *Service) processGeneration(ctx context.Context, attempt *job.Attempt) (
 
 	return job.Outcome{
 		Store: func(tx *gorm.DB) error {
-			if err := tx.Create(&source).Error; err != nil {
+			if err := tx.Create(&background).Error; err != nil {
 				return err
 			}
 			return tx.Save(&thumbnail).Error

@@ -29,11 +29,11 @@ func generateWithTitle(client *apitest.Client, title string) api.Thumbnail {
 }
 
 // hasWatermark reports whether anything is drawn in the watermark's region of a white YouTube image.
-func hasWatermark(picture image.Image) bool {
+func hasWatermark(pixels image.Image) bool {
 	youtube, _ := catalog.FindPlatform("youtube")
-	scale := float64(picture.Bounds().Dx()) / float64(youtube.Width)
+	scale := float64(pixels.Bounds().Dx()) / float64(youtube.Width)
 	x, y := youtube.Watermark.Min.X+16, (youtube.Watermark.Min.Y+youtube.Watermark.Max.Y)/2
-	return color.GrayModel.Convert(picture.At(int(float64(x)*scale), int(float64(y)*scale))).(color.Gray).Y < 200
+	return color.GrayModel.Convert(pixels.At(int(float64(x)*scale), int(float64(y)*scale))).(color.Gray).Y < 200
 }
 
 // startWithWhiteBackground returns a server on whose images only the headline and the watermark are not white.

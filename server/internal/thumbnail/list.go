@@ -30,8 +30,8 @@ type Page struct {
 	TotalCount *int   // Set on the first page only.
 }
 
-// position is the sort key of a page's last item.
-type position struct {
+// sortKey identifies the last item of a page.
+type sortKey struct {
 	CreatedAt time.Time `json:"t"`
 	ID        uuid.UUID `json:"i"`
 }
@@ -81,12 +81,12 @@ func (s *Service) selectMatches(ctx context.Context, userID uuid.UUID, filter Fi
 }
 
 func encodeCursor(last Thumbnail) (string, error) {
-	encoded, err := json.Marshal(position{CreatedAt: last.CreatedAt, ID: last.ID})
+	encoded, err := json.Marshal(sortKey{CreatedAt: last.CreatedAt, ID: last.ID})
 	return base64.RawURLEncoding.EncodeToString(encoded), err
 }
 
-func decodeCursor(cursor string) (position, error) {
-	var last position
+func decodeCursor(cursor string) (sortKey, error) {
+	var last sortKey
 	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
 	if err == nil {
 		err = json.Unmarshal(encoded, &last)

@@ -120,13 +120,13 @@ func (t *Thumbnail) attachImage(result render.Result, files media.Files) {
 }
 
 // buildRenderRequest describes the thumbnail to the renderer. files holds the background's image and layers.
-func (t *Thumbnail) buildRenderRequest(source Background, files media.Files) render.Request {
+func (t *Thumbnail) buildRenderRequest(background Background, files media.Files) render.Request {
 	request := render.Request{
-		Background: files[source.ImageKey], PlatformID: t.Platform, StyleID: t.StyleID,
+		Background: files[background.ImageKey], PlatformID: t.Platform, StyleID: t.StyleID,
 		Headline: t.Headline, HeadlinePosition: t.HeadlinePosition,
-		Colors: source.Colors, FontIDs: source.FontIDs, Watermark: t.Watermarked,
+		Colors: background.Colors, FontIDs: background.FontIDs, Watermark: t.Watermarked,
 	}
-	for _, layer := range source.Layers {
+	for _, layer := range background.Layers {
 		request.Elements = append(request.Elements, render.Element{Kind: layer.Kind, Image: files[layer.ImageKey]})
 	}
 	return request

@@ -55,15 +55,15 @@ func (s *Service) PreviewVersion(ctx context.Context, account user.User, id uuid
 	if err != nil {
 		return render.Result{}, err
 	}
-	source, err := takeBackground(s.DB.WithContext(ctx), version)
+	background, err := takeBackground(s.DB.WithContext(ctx), version)
 	if err != nil {
 		return render.Result{}, err
 	}
-	sourceFiles, err := s.readBackgroundFiles(ctx, source)
+	backgroundFiles, err := s.readBackgroundFiles(ctx, background)
 	if err != nil {
 		return render.Result{}, err
 	}
-	return s.Renderer.RenderForScreen(ctx, version.buildRenderRequest(source, sourceFiles))
+	return s.Renderer.RenderForScreen(ctx, version.buildRenderRequest(background, backgroundFiles))
 }
 
 // prepareVersion returns the user's thumbnail id, and the version of it that request describes, not yet rendered.
@@ -95,15 +95,15 @@ func isWatermarkRemoval(original, version Thumbnail) bool {
 
 func (s *Service) renderAndStoreVersion(ctx context.Context, version Thumbnail, addedEditCount int) error {
 	db := s.DB.WithContext(ctx)
-	source, err := takeEditableBackground(db, version, addedEditCount)
+	background, err := takeEditableBackground(db, version, addedEditCount)
 	if err != nil {
 		return err
 	}
-	sourceFiles, err := s.readBackgroundFiles(ctx, source)
+	backgroundFiles, err := s.readBackgroundFiles(ctx, background)
 	if err != nil {
 		return err
 	}
-	result, err := s.Renderer.RenderThumbnail(ctx, version.buildRenderRequest(source, sourceFiles))
+	result, err := s.Renderer.RenderThumbnail(ctx, version.buildRenderRequest(background, backgroundFiles))
 	if err != nil {
 		return err
 	}
@@ -115,11 +115,11 @@ func (s *Service) renderAndStoreVersion(ctx context.Context, version Thumbnail, 
 func storeVersion(db *gorm.DB, version Thumbnail, addedEditCount int) error {
 	return user.RunLocked(db, version.UserID, func(tx *gorm.DB, _ user.User) error {
 		// The background may have been deleted or edited during the render.
-		source, err := takeEditableBackground(tx, version, addedEditCount)
+		background, err := takeEditableBackground(tx, version, addedEditCount)
 		if err != nil {
 			return err
 		}
-		if err := tx.Model(&source).Update("edit_count", source.EditCount+addedEditCount).Error; err != nil {
+		if err := tx.Model(&background).Update("edit_count", background.EditCount+addedEditCount).Error; err != nil {
 			return err
 		}
 		// If a simultaneous watermark removal wins, this one's files are left to the orphan sweep.
@@ -128,9 +128,9 @@ func storeVersion(db *gorm.DB, version Thumbnail, addedEditCount int) error {
 }
 
 func takeEditableBackground(db *gorm.DB, version Thumbnail, addedEditCount int) (Background, error) {
-	source, err := takeBackground(db, version)
-	if err == nil && source.EditCount+addedEditCount > MaxHeadlineEdits {
+	background, err := takeBackground(db, version)
+	if err == nil && background.EditCount+addedEditCount > MaxHeadlineEdits {
 		return Background{}, apperror.New(apperror.Conflict, "the limit of %d headline edits per generation is reached", MaxHeadlineEdits)
 	}
-	return source, err
+	return background, err
 }

@@ -38,9 +38,9 @@ func TestPreviewStoresNothingAndCostsNothing(t *testing.T) {
 
 	client.PreviewVersion(original, "Day one")
 
-	var source thumbnail.Background
-	require.NoError(t, server.DB.Take(&source).Error)
-	assert.Zero(t, source.EditCount)
+	var background thumbnail.Background
+	require.NoError(t, server.DB.Take(&background).Error)
+	assert.Zero(t, background.EditCount)
 	assert.Equal(t, expectedFiles, server.ListFiles())
 	assert.Equal(t, expectedUsage, client.GetUsage())
 	assert.Equal(t, []api.Thumbnail{original}, client.ListThumbnails("").Items)

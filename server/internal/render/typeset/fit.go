@@ -71,33 +71,34 @@ func newFitter(textShaper *shaper, text styledText, options Options) fitter {
 func (f fitter) findBestArrangement() arrangement {
 	if count := f.text.typedLineCount; count > 1 && count <= maxLineCount {
 		candidates := f.breaker.balanceLines(f.breaker.listBreaks(typedBreak), count)
-		if typed := f.arrange(candidates[len(candidates)-1], typedPolicy); typed.fontSize >= f.options.LegibleFontSize {
+		if typed := f.buildArrangement(candidates[len(candidates)-1], typedPolicy); typed.fontSize >= f.options.LegibleFontSize {
 			return typed
 		}
 	}
-	best := f.improve(f.improve(arrangement{}, wordPolicy), syllablePolicy)
+	best := f.findBetterArrangement(arrangement{}, wordPolicy)
+	best = f.findBetterArrangement(best, syllablePolicy)
 	if best.fontSize < f.options.LegibleFontSize {
-		best = f.improve(best, graphemePolicy)
+		best = f.findBetterArrangement(best, graphemePolicy)
 	}
 	return best
 }
 
-// improve returns the highest-scoring of best and the arrangements that policy allows.
-func (f fitter) improve(best arrangement, policy breakPolicy) arrangement {
+// findBetterArrangement returns the highest-scoring of best and the arrangements that policy allows.
+func (f fitter) findBetterArrangement(best arrangement, policy breakPolicy) arrangement {
 	for _, lines := range f.breaker.balanceLines(f.breaker.listBreaks(policy.lowestKind), maxLineCount) {
 		// Shaping is the expensive step, so stop once the area's height alone rules out further lines.
 		sizeLimit := float64(f.options.Area.Dy()) / (float64(len(lines)-1) * (f.capHeight + capitalGap))
 		if sizeLimit*policy.scoreFactor <= best.score {
 			break
 		}
-		if candidate := f.arrange(lines, policy); candidate.score > best.score {
+		if candidate := f.buildArrangement(lines, policy); candidate.score > best.score {
 			best = candidate
 		}
 	}
 	return best
 }
 
-func (f fitter) arrange(lines []span, policy breakPolicy) arrangement {
+func (f fitter) buildArrangement(lines []span, policy breakPolicy) arrangement {
 	result := arrangement{linePitch: f.capHeight + capitalGap}
 	accentStart := f.findAccentStart(lines)
 	for index, line := range lines {

@@ -96,15 +96,15 @@ func drawOutlines(glyphs []glyphOutline, strokeRadius float64) *image.Alpha {
 	}
 	for _, glyph := range glyphs {
 		scanner.Clear()
-		glyph.trace(path, bounds.Min)
+		glyph.addContours(path, bounds.Min)
 		scanner.Draw()
 	}
 	mask.Rect = bounds
 	return mask
 }
 
-// trace adds the glyph's contours to path, in pixels from origin.
-func (g glyphOutline) trace(path rasterx.Adder, origin image.Point) {
+// addContours adds the glyph's contours to path, in pixels from origin.
+func (g glyphOutline) addContours(path rasterx.Adder, origin image.Point) {
 	convert := func(point font.SegmentPoint) fixed.Point26_6 {
 		return rasterx.ToFixedP(
 			g.x+float64(point.X)*g.scale-float64(origin.X),
