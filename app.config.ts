@@ -1,12 +1,26 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-/** Adds the API's address to app.json. Evaluating the config fails unless the address is HTTPS. */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
+function readHttpsUrl(variableName: string): string {
+  const url = process.env[variableName] ?? '';
+  if (!URL.canParse(url) || new URL(url).protocol !== 'https:') {
     throw new Error(
-      `EXPO_PUBLIC_API_URL must be an https:// URL, got "${apiUrl}". For development, run "npm run dev".`,
+      `${variableName} must be an https:// URL, got "${url}". For development, run "npm run dev".`,
     );
   }
-  return { ...config, extra: { ...config.extra, apiUrl } };
+  return url;
+}
+
+function readOptionalHttpsUrl(variableName: string): string | undefined {
+  return process.env[variableName] ? readHttpsUrl(variableName) : undefined;
+}
+
+/** Adds the operator's addresses to app.json. Evaluating the config fails unless they are HTTPS. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const extra = {
+    ...config.extra,
+    apiUrl: readHttpsUrl('EXPO_PUBLIC_API_URL'),
+    termsUrl: readOptionalHttpsUrl('EXPO_PUBLIC_TERMS_URL'),
+    privacyUrl: readOptionalHttpsUrl('EXPO_PUBLIC_PRIVACY_URL'),
+  };
+  return { ...config, extra };
 }

@@ -10,6 +10,7 @@ const releaseConfig: ExpoConfig = JSON.parse(
 const config: ExpoConfig = {
   ...releaseConfig,
   platforms: ['ios', 'android', 'web'],
+  extra: { termsUrl: 'https://example.com/terms', privacyUrl: 'https://example.com/privacy' },
   web: { output: 'single', favicon: releaseConfig.icon },
 };
 

@@ -4,6 +4,7 @@ import { EmailForm } from '@/components/auth/EmailForm';
 import { SocialButtons } from '@/components/auth/SocialButtons';
 import { WelcomeCollage } from '@/components/auth/WelcomeCollage';
 import { WelcomeHeading } from '@/components/auth/WelcomeHeading';
+import { LegalLinks } from '@/components/settings/LegalLinks';
 import { Screen } from '@/components/ui';
 import { sizes } from '@/theme';
 
@@ -18,6 +19,7 @@ export default function WelcomeScreen(): ReactElement {
       <WelcomeHeading />
       <EmailForm />
       <SocialButtons />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ const DEVELOPMENT_MODULE = /^\/?(dev|e2e|scripts|src\/test)\/|^\/?(app|src)\/.*\
 const DEVELOPMENT_PACKAGE = /^thumbstamp\/server\/(dev|test)(\/|$)/;
 const TEXT_FONT = /(@expo-google-fonts\/.+)\/[^/]+\.ttf$/;
 const ICON_FONT = /@expo\/vector-icons\/.+\/([^/]+)\.ttf$/;
-// expo-router's Android layouts import this icon font, and offer no setting to leave it out.
+// expo-router 57 imports this icon font on Android. From 58 on, its expo-symbols is optional.
 const ROUTER_FONT = 'MaterialSymbols_400Regular.ttf';
 
 export function findDevelopmentModules(modulePaths: string[]): string[] {

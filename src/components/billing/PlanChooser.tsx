@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { refreshBilling } from '@/api/billing';
 import type { Billing, Plan, PlanId, Usage } from '@/api/types';
+import { LegalLinks } from '@/components/settings/LegalLinks';
 import {
   Button,
   EmptyState,
@@ -121,6 +122,7 @@ export function PlanChooser({
           </FadeIn>
         ))}
       </View>
+      <LegalLinks />
     </Screen>
   );
 }
