@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { requestApi } from './client';
 import { ignoreNotFound } from './ignoreNotFound';
@@ -49,15 +50,33 @@ export function storeListItem<Item extends { id: string }>(queryKey: ListKey, sa
   void queryClient.invalidateQueries({ queryKey });
 }
 
+interface ProfileCreation {
+  name: string;
+  existingIds: string[];
+}
+
+/** Returns the ID of the profile that a failed request created although its response was lost. */
+async function findCreatedId({ name, existingIds }: ProfileCreation): Promise<string | undefined> {
+  const { items } = await requestApi((api) => api.GET('/profiles'));
+  return items.find((item) => item.name === name && !existingIds.includes(item.id))?.id;
+}
+
 /** Creates a profile, or replaces the one with `id`. */
 export function useSaveProfile(
   id: string | undefined,
 ): UseMutationResult<StyleProfile, Error, StyleProfileInput> {
+  const lastCreation = useRef<ProfileCreation>(undefined);
   return useMutation({
-    mutationFn: (body) =>
-      id === undefined
-        ? requestApi((api) => api.POST('/profiles', { body }))
-        : requestApi((api) => api.PUT('/profiles/{id}', { params: { path: { id } }, body })),
+    mutationFn: async (body) => {
+      const storedId = id ?? (lastCreation.current && (await findCreatedId(lastCreation.current)));
+      if (storedId) {
+        const params = { path: { id: storedId } };
+        return requestApi((api) => api.PUT('/profiles/{id}', { params, body }));
+      }
+      const profiles = queryClient.getQueryData(profilesQuery.queryKey) ?? [];
+      lastCreation.current = { name: body.name, existingIds: profiles.map((item) => item.id) };
+      return requestApi((api) => api.POST('/profiles', { body }));
+    },
     onSuccess: (profile) => storeListItem(queryKeys.profiles, profile),
   });
 }
