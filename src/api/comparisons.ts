@@ -1,10 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { requestApi, type RequestOptions } from './client';
-import { listCachedDetails } from './grades';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { addCachedGrade } from './thumbnailCache';
+import { addCachedGrade, listCachedDetails } from './thumbnailCache';
 import type { Comparison, ComparisonRequest } from './types';
 
 export async function createComparison(
@@ -29,7 +28,7 @@ export function useComparison(id: string): UseQueryResult<Comparison> {
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/comparisons/{id}', { params: { path: { id } } }), { signal }),
     initialData: () =>
-      listCachedDetails()
+      listCachedDetails(queryClient)
         .flatMap((detail) => detail.comparisons)
         .find((comparison) => comparison.id === id),
   });

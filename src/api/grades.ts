@@ -3,15 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { requestApi, type RequestOptions } from './client';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { addCachedGrade } from './thumbnailCache';
-import type { Grade, GradeRequest, ThumbnailDetail } from './types';
-
-/** Returns the cached thumbnail details, which include their grades and comparisons. */
-export function listCachedDetails(): ThumbnailDetail[] {
-  return queryClient
-    .getQueriesData<ThumbnailDetail>({ queryKey: queryKeys.thumbnails.all })
-    .flatMap(([, data]) => (data?.grades ? [data] : []));
-}
+import { addCachedGrade, listCachedDetails } from './thumbnailCache';
+import type { Grade, GradeRequest } from './types';
 
 export async function createGrade(
   body: GradeRequest,
@@ -33,7 +26,7 @@ export function useGrade(id: string): UseQueryResult<Grade> {
     queryFn: ({ signal }) =>
       requestApi((api) => api.GET('/grades/{id}', { params: { path: { id } } }), { signal }),
     initialData: () =>
-      listCachedDetails()
+      listCachedDetails(queryClient)
         .flatMap((detail) => detail.grades)
         .find((grade) => grade.id === id),
   });

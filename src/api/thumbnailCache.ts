@@ -35,6 +35,13 @@ export function listCachedThumbnails(
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
+/** Returns the cached thumbnail details, which include their grades and comparisons. */
+export function listCachedDetails(queryClient: QueryClient): ThumbnailDetail[] {
+  return queryClient
+    .getQueriesData<ThumbnailDetail>({ queryKey: queryKeys.thumbnails.all })
+    .flatMap(([, data]) => (data?.grades ? [data] : []));
+}
+
 /** Returns the lists that have data, least recently fetched first. */
 function getCachedLists(queryClient: QueryClient): CachedList[] {
   return queryClient

@@ -4,7 +4,6 @@ const HAPTICS = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 } satisfies Record<string, () => Promise<void>>;
 
