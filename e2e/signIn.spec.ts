@@ -46,7 +46,8 @@ test('retries when the server is unreachable', async ({ page }) => {
   await page.goto('/');
   await submitEmail(page, createEmail());
 
-  await page.getByRole('button', { name: 'Retry' }).click();
+  // Retry is the button that was just pressed, and it ignores a double tap.
+  await page.getByRole('button', { name: 'Retry' }).click({ delay: 300 });
 
   await expect(getCodeField(page)).toBeVisible();
 });

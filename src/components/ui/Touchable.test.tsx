@@ -23,3 +23,19 @@ it.each([
     expect(onPress).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+it('handles a quick second press that follows a press on another button', () => {
+  const onPress = jest.fn();
+  renderWithProviders(
+    <>
+      <Touchable aria-label="Open" onPress={onPress} />
+      <Touchable aria-label="Close" />
+    </>,
+  );
+
+  ['Open', 'Close', 'Open'].forEach((name) =>
+    fireEvent.press(screen.getByRole('button', { name })),
+  );
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -21,6 +21,16 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
+let lastPress: { id: string; time: number } | undefined;
+
+function recordPress(id: string): void {
+  lastPress = { id, time: performance.now() };
+}
+
+function isDoubleTap(id: string): boolean {
+  return lastPress?.id === id && performance.now() - lastPress.time < DOUBLE_TAP_INTERVAL_MS;
+}
+
 /** A Pressable that scales down while it is pressed. A button ignores a double tap's second press. */
 export function Touchable({
   role = 'button',
@@ -29,7 +39,7 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const lastPressTime = useRef(-Infinity);
+  const id = useId();
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: 1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
@@ -42,9 +52,8 @@ export function Touchable({
       role={role}
       onPress={(event) => {
         // The second press can arrive before the first one has disabled or covered the button.
-        const intervalMs = performance.now() - lastPressTime.current;
-        if (role === 'button' && intervalMs < DOUBLE_TAP_INTERVAL_MS) return;
-        lastPressTime.current = performance.now();
+        if (role === 'button' && isDoubleTap(id)) return;
+        recordPress(id);
         if (haptic) playHaptic(haptic);
         onPress?.(event);
       }}
