@@ -94,7 +94,16 @@ export async function loadNextPage(query: ThumbnailList['query']): Promise<void>
 export function useThumbnails(filters: ThumbnailFilters = {}): ThumbnailList {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const query = useInfiniteQuery(createThumbnailListQuery(filters));
+  const query = useInfiniteQuery({
+    ...createThumbnailListQuery(filters),
+    // A new filter starts with its matches in the other lists, as stale data.
+    initialData: () => {
+      const items = listCachedThumbnails(queryClient, filters);
+      const page = { items, nextCursor: null, totalCount: items.length };
+      return items.length > 0 ? { pages: [page], pageParams: [''] } : undefined;
+    },
+    initialDataUpdatedAt: 0,
+  });
   const pages = query.data?.pages;
   const { platform, style, source, from, to } = filters;
 

@@ -54,6 +54,18 @@ describe('Gallery', () => {
     expect(await screen.findByLabelText('Video title')).toBeOnTheScreen();
   });
 
+  it('filters the saved thumbnails while the server does not answer', async () => {
+    const api = stubApi({ 'GET /thumbnails': listThumbnails });
+    await renderApp('/gallery');
+    await screen.findByText('Alone in the Alps');
+    api.setRoutes({ 'GET /thumbnails': neverRespond });
+
+    await selectFilter('Platform', 'TikTok');
+
+    expect(await screen.findByText('1 thumbnail')).toBeOnTheScreen();
+    expect(screen.getByText('48 hours in Bali')).toBeOnTheScreen();
+  });
+
   it('loads again on Retry after a failure', async () => {
     const api = stubApi({ 'GET /thumbnails': errorResponse(503, 'service_unavailable') });
     await renderApp('/gallery');
