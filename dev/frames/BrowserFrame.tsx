@@ -14,6 +14,8 @@ const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 const MAX_HOME_BUTTON_HEIGHT = 667;
 /** A phone's multiline field grows with its text; a browser's has a fixed number of rows. */
 const GROWING_FIELD_CSS = 'textarea { field-sizing: content }';
+/** On a phone, text in a row shrinks only if its style says so; in a browser it always does. */
+const TEXT_SHRINK_CSS = ':where([dir="auto"]) { flex-shrink: 0; max-width: 100% }';
 
 /** Gives the browser a phone's safe area, status bar, home indicator, text size and text fields. */
 export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
@@ -25,6 +27,7 @@ export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
   return (
     <SafeAreaInsetsContext value={insets}>
       <style>{GROWING_FIELD_CSS}</style>
+      <style>{TEXT_SHRINK_CSS}</style>
       <FontScaleContext value={fontScale}>{children}</FontScaleContext>
       <View style={[styles.statusBar, { height: insets.top }]}>
         <View aria-hidden style={styles.clock}>

@@ -69,22 +69,24 @@ export function ThumbnailFrame({
 
   const frame = (
     <View style={[styles.frame, { transform: [{ rotate: `${rotation}deg` }] }]}>
-      <View style={[styles.imageArea, { aspectRatio, maxWidth: maxImageWidth }]}>
-        {thumbnail && (
-          <StoredImage
-            imageKey={thumbnail.imageKey}
-            previewKey={thumbnail.previewKey}
-            label={getThumbnailTitle(thumbnail)}
-            loadingIndicator={
-              <FadeIn aria-hidden>
-                <ActivityIndicator color={colors.accent} />
-              </FadeIn>
-            }
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        {!thumbnail && placeholder && <FramePlaceholder variant={placeholder} />}
-        {children}
+      <View style={[styles.container, { maxWidth: maxImageWidth }]}>
+        <View style={[imageArea, { aspectRatio }]}>
+          {thumbnail && (
+            <StoredImage
+              imageKey={thumbnail.imageKey}
+              previewKey={thumbnail.previewKey}
+              label={getThumbnailTitle(thumbnail)}
+              loadingIndicator={
+                <FadeIn aria-hidden>
+                  <ActivityIndicator color={colors.accent} />
+                </FadeIn>
+              }
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {!thumbnail && placeholder && <FramePlaceholder variant={placeholder} />}
+          {children}
+        </View>
       </View>
       {caption || captionDetail ? <FrameCaption text={caption} detail={captionDetail} /> : null}
       {decorated && <FrameDecoration />}
@@ -131,7 +133,6 @@ const styles = StyleSheet.create({
   container: { width: '100%', alignSelf: 'center' },
   decorationInset: { marginTop: spacing.sm },
   frame: { ...imageCard, padding: FRAME_PADDING, boxShadow: shadows.raised },
-  imageArea: { ...imageArea, alignSelf: 'center' },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

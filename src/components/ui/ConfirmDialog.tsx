@@ -64,7 +64,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.screen },
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   dialog: {
     width: '100%',
     maxWidth: 360,

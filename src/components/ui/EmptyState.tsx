@@ -28,7 +28,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <FadeIn style={styles.container}>
-      <FramesIllustration icon={icon} />
+      <View style={styles.illustrationBounds}>
+        <FramesIllustration icon={icon} />
+      </View>
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
@@ -68,7 +70,8 @@ const styles = StyleSheet.create({
   },
   message: { maxWidth: 290 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
-  illustration: { width: '100%', maxWidth: 290, aspectRatio: 1.55, marginBottom: spacing.xl },
+  illustrationBounds: { width: '100%', maxWidth: 290, marginBottom: spacing.xl },
+  illustration: { width: '100%', aspectRatio: 1.55 },
   frame: {
     position: 'absolute',
     padding: spacing.sm,

@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durations, useAnimatedTarget } from '@/lib/motion';
 import { colors, radii, type ColorName } from '@/theme';
 
+const HEIGHT = 8;
+
 interface ProgressBarProps {
   /** The filled fraction, from 0 to 1. */
   value: number;
@@ -48,13 +50,21 @@ export function ProgressBar({
         style,
       ]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
+      <Animated.View
+        style={[
+          styles.fill,
+          { backgroundColor: colors[color] },
+          percent > 0 && styles.minimumFill,
+          fillStyle,
+        ]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: radii.pill, overflow: 'hidden' },
+  track: { height: HEIGHT, borderRadius: radii.pill, overflow: 'hidden' },
   reversed: { alignItems: 'flex-end' },
   fill: { height: '100%', borderRadius: radii.pill },
+  minimumFill: { minWidth: HEIGHT },
 });
