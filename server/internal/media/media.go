@@ -5,14 +5,23 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"maps"
 	"mime"
 	"path"
+	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
 
 	"thumbstamp/server/internal/apperror"
 	"thumbstamp/server/internal/imagestore"
+)
+
+// The timeouts keep a stalled object store from holding requests and workers for minutes.
+const (
+	transferTimeout = 10 * time.Second
+	deleteTimeout   = 5 * time.Second
 )
 
 // Extension is the suffix of an image key. It decides whether and as what the file is served.
@@ -49,6 +58,8 @@ func NewService(store imagestore.Store, logger *slog.Logger) *Service {
 
 // Save writes the files in parallel. If one fails, it removes the others.
 func (s *Service) Save(ctx context.Context, userID uuid.UUID, files Files) error {
+	ctx, cancel := context.WithTimeout(ctx, transferTimeout)
+	defer cancel()
 	var group errgroup.Group
 	for key, data := range files {
 		group.Go(func() error { return s.store.Put(ctx, buildStoreKey(userID, key), data) })
@@ -62,6 +73,8 @@ func (s *Service) Save(ctx context.Context, userID uuid.UUID, files Files) error
 
 // Read returns one of the user's files, or a NotFound error.
 func (s *Service) Read(ctx context.Context, userID uuid.UUID, key string) ([]byte, error) {
+	ctx, cancel := context.WithTimeout(ctx, transferTimeout)
+	defer cancel()
 	data, err := s.store.Get(ctx, buildStoreKey(userID, key))
 	if errors.Is(err, imagestore.ErrNotFound) {
 		return nil, newNotFoundError()
@@ -84,7 +97,8 @@ func (s *Service) ReadServable(ctx context.Context, userID uuid.UUID, key string
 
 // Delete removes files that no row refers to any more. It logs a failure, and RemoveOrphans retries it.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID, keys ...string) {
-	ctx = context.WithoutCancel(ctx)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deleteTimeout)
+	defer cancel()
 	for _, key := range keys {
 		if err := s.store.Delete(ctx, buildStoreKey(userID, key)); err != nil {
 			s.logger.WarnContext(ctx, "delete image", "error", err)
@@ -94,9 +108,7 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, keys ...string) 
 
 // Discard removes saved files whose row was never stored.
 func (s *Service) Discard(ctx context.Context, userID uuid.UUID, files Files) {
-	for key := range files {
-		s.Delete(ctx, userID, key)
-	}
+	s.Delete(ctx, userID, slices.Collect(maps.Keys(files))...)
 }
 
 // SaveWithRow saves the files and then runs storeRow. A coded error from storeRow proves that no row refers to the
