@@ -86,7 +86,7 @@ func TestMalformedEmailIsRejected(t *testing.T) {
 
 	for _, address := range []string{
 		"", "ana", "ana@example", "Ana <ana@example.com>", "ana@example.com\r\nBcc: b@example.com", "a\x00@example.com",
-		"ana\u00a0lee@example.com", "ana@[192.0.2.1]",
+		"ana\u00a0lee@example.com", "ana@[192.0.2.1]", "ana@example.com?", "ana\u0085lee@example.com",
 	} {
 		body := postCode(server, address).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 		assert.Equal(t, new("email"), body.Field)

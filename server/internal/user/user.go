@@ -20,9 +20,9 @@ import (
 
 const maxEmailBytes = 254
 
-// emailPattern excludes what RFC 5322 allows but no user's address has: Unicode spaces, a domain literal, or a
-// domain without a dot.
-var emailPattern = regexp.MustCompile(`^\PZ+@[^\pZ\[]+\.\PZ+$`)
+// emailPattern excludes what net/mail allows but no user's address has: Unicode spaces, control characters, and a
+// domain that is a literal, holds punctuation or has no dot.
+var emailPattern = regexp.MustCompile(`^[^\pZ\p{Cc}]+@[\pL\pM\pN_-]+(\.[\pL\pM\pN_-]+)+$`)
 
 // User is an account. PeriodStart and PeriodEnd are the billing cycle of a paid plan, and nil on Starter.
 type User struct {
