@@ -14,6 +14,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"thumbstamp/server/internal/ai"
 	"thumbstamp/server/internal/app"
@@ -36,12 +37,22 @@ type settings struct {
 	Social  social.Config
 }
 
+// redisLogger sends go-redis's messages to the structured log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, "redis", "detail", fmt.Sprintf(format, arguments...))
+}
+
 func main() {
 	if os.Getenv("GOMEMLIMIT") == "" {
 		debug.SetMemoryLimit(defaultMemoryLimit)
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	slog.SetDefault(logger)
+	redis.SetLogger(redisLogger{logger})
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// Restoring the default handlers lets a second signal end the process at once.

@@ -11,7 +11,7 @@ import (
 	"thumbstamp/server/internal/ratelimit"
 )
 
-// rateLimitTimeout bounds how long a Redis outage makes a request hold its database connection.
+// rateLimitTimeout bounds how long a request holds its database connection if Redis stops answering.
 const rateLimitTimeout = 2 * time.Second
 
 // enforceRateLimits counts a new attempt of the locked user, or returns a RateLimited error.

@@ -38,6 +38,12 @@ type Submission struct {
 // Submit starts the job unless it is running or finished, waits for it, and returns its result's ID.
 // A stored failure is a *FailureError.
 func (r *Runner) Submit(ctx context.Context, submission Submission) (uuid.UUID, error) {
+	// The rates are counted inside a transaction. In a Redis outage, requests that waited there would use up the
+	// database connections.
+	if err := r.Limiter.Ping(ctx); err != nil {
+		return uuid.Nil, err
+	}
+
 	events, unsubscribe := r.Events.Subscribe(submission.UserID)
 	defer unsubscribe()
 

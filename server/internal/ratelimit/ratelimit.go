@@ -107,6 +107,14 @@ func (l *Limiter) Check(ctx context.Context, limit Limit, subject string, pendin
 	}
 }
 
+// Ping returns a ServiceUnavailable error if Redis does not answer.
+func (l *Limiter) Ping(ctx context.Context) error {
+	if err := l.client.Ping(ctx).Err(); err != nil {
+		return wrapRedisError(err)
+	}
+	return nil
+}
+
 // DeleteUserKeys removes every key that derives from a user's ID or email.
 func (l *Limiter) DeleteUserKeys(ctx context.Context, userID, email string) error {
 	subjects := map[Limit]string{
@@ -126,7 +134,7 @@ func (l *Limiter) advanceWindow(ctx context.Context, limit Limit, subject string
 	reply, err := windowScript.Run(ctx, l.client, []string{l.buildKey(limit, subject)},
 		l.now().UnixMilli(), limit.Period.Milliseconds(), capacity, rand.Text()).Int64Slice()
 	if err != nil {
-		return window{}, apperror.Wrap(err, apperror.ServiceUnavailable, "the rate limiter is unavailable")
+		return window{}, wrapRedisError(err)
 	}
 	return window{eventCount: int(reply[0]), oldestExpiresIn: time.Duration(reply[1]) * time.Millisecond}, nil
 }
@@ -134,6 +142,10 @@ func (l *Limiter) advanceWindow(ctx context.Context, limit Limit, subject string
 // buildKey hashes the subject, so that Redis holds no email or IP address.
 func (l *Limiter) buildKey(limit Limit, subject string) string {
 	return fmt.Sprintf("%s:%s:%x", l.keyPrefix, limit.Name, sha256.Sum256([]byte(subject)))
+}
+
+func wrapRedisError(err error) error {
+	return apperror.Wrap(err, apperror.ServiceUnavailable, "the rate limiter is unavailable")
 }
 
 func newLimitError(limit Limit, retryAfter time.Duration) error {

@@ -1,11 +1,13 @@
 package system_test
 
 import (
+	"encoding/json"
 	"image"
 	"maps"
 	"net/http"
 	"os/exec"
 	"regexp"
+	"strings"
 	"testing"
 	"time"
 
@@ -15,6 +17,7 @@ import (
 	"thumbstamp/server/api"
 	"thumbstamp/server/internal/config"
 	"thumbstamp/server/internal/plan"
+	"thumbstamp/server/internal/user"
 	"thumbstamp/server/test/apitest"
 	"thumbstamp/server/test/fake"
 )
@@ -176,4 +179,33 @@ func TestRequestDuringARedisOutageIsRefusedUncharged(t *testing.T) {
 
 	client.PostGeneration().RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 	assert.Zero(t, client.GetUsage().Generations.UsedCount)
+}
+
+func TestRequestDuringARedisOutageStartsNoTransaction(t *testing.T) {
+	t.Parallel()
+	site := newDeployment(t)
+	client := site.createUser(plan.Starter, site.startProcess(config.RoleAPI))
+	tx := site.observer.DB.Begin()
+	defer tx.Rollback()
+	_, err := user.Lock(tx, client.User.ID)
+	require.NoError(t, err)
+
+	site.redisProxy.cut()
+
+	// A transaction would wait for the lock, and time out as an internal error.
+	client.PostGeneration().RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+}
+
+func TestLogIsJSONWhenRedisIsUnreachable(t *testing.T) {
+	t.Parallel()
+	site := newDeployment(t)
+	server := site.startProcess(config.RoleAll)
+
+	site.redisProxy.stop()
+
+	apitest.WaitUntil(t, "the client logs the outage", func() bool { return strings.Contains(server.readLog(), "failed to dial") })
+	server.kill()
+	for line := range strings.Lines(server.readLog()) {
+		assert.True(t, json.Valid([]byte(line)), line)
+	}
 }

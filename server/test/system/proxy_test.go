@@ -18,6 +18,8 @@ import (
 // proxy forwards loopback connections to a service, and can cut them without affecting the service's other clients.
 type proxy struct {
 	address string
+	// stop closes the port too, so that clients cannot connect at all.
+	stop func()
 
 	mutex       sync.Mutex
 	connections []net.Conn
@@ -33,10 +35,11 @@ func listenOnLoopback(t testing.TB) net.Listener {
 func startProxy(t testing.TB, network, address string) *proxy {
 	listener := listenOnLoopback(t)
 	forwarder := &proxy{address: listener.Addr().String()}
-	t.Cleanup(func() {
+	forwarder.stop = sync.OnceFunc(func() {
 		assert.NoError(t, listener.Close())
 		forwarder.cut()
 	})
+	t.Cleanup(forwarder.stop)
 	go func() {
 		for {
 			client, err := listener.Accept()
