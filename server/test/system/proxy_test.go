@@ -11,7 +11,6 @@ import (
 
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/redis/go-redis/v9"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
 
@@ -36,7 +35,7 @@ func startProxy(t testing.TB, network, address string) *proxy {
 	listener := listenOnLoopback(t)
 	forwarder := &proxy{address: listener.Addr().String()}
 	forwarder.stop = sync.OnceFunc(func() {
-		assert.NoError(t, listener.Close())
+		require.NoError(t, listener.Close())
 		forwarder.cut()
 	})
 	t.Cleanup(forwarder.stop)
