@@ -8,6 +8,7 @@ import (
 	"math"
 
 	"github.com/disintegration/imaging"
+	"golang.org/x/sync/errgroup"
 
 	"thumbstamp/server/internal/catalog"
 	"thumbstamp/server/internal/render/raster"
@@ -26,16 +27,16 @@ const elementGap = 12
 func prepareElements(elements []Element, platform catalog.Platform, position string) ([]*image.NRGBA, error) {
 	layout := platform.Layouts[position]
 	regionByKind := map[string]image.Rectangle{KindLogo: layout.Logo, KindOverlay: layout.Overlay}
+	decoded, err := decodeElements(elements)
+	if err != nil {
+		return nil, err
+	}
 	imagesByKind := map[string][]image.Image{}
 	for index, element := range elements {
 		if _, found := regionByKind[element.Kind]; !found {
 			return nil, fmt.Errorf("element %d has unknown kind %q", index, element.Kind)
 		}
-		decoded, err := png.Decode(bytes.NewReader(element.Image))
-		if err != nil {
-			return nil, fmt.Errorf("decode element %d: %w", index, err)
-		}
-		imagesByKind[element.Kind] = append(imagesByKind[element.Kind], decoded)
+		imagesByKind[element.Kind] = append(imagesByKind[element.Kind], decoded[index])
 	}
 
 	var layers []*image.NRGBA
@@ -47,6 +48,20 @@ func prepareElements(elements []Element, platform catalog.Platform, position str
 		}
 	}
 	return layers, nil
+}
+
+func decodeElements(elements []Element) ([]image.Image, error) {
+	images := make([]image.Image, len(elements))
+	var group errgroup.Group
+	for index, element := range elements {
+		group.Go(func() (err error) {
+			if images[index], err = png.Decode(bytes.NewReader(element.Image)); err != nil {
+				return fmt.Errorf("decode element %d: %w", index, err)
+			}
+			return nil
+		})
+	}
+	return images, group.Wait()
 }
 
 // arrangeElements returns the bounds of each image in the grid that shows the smallest of them largest. The grid is

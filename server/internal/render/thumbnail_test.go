@@ -130,7 +130,9 @@ func TestRenderThumbnailNamesAnUnknownValue(t *testing.T) {
 		"headline position": func(request *render.Request) { request.HeadlinePosition = "x" },
 		"font ID":           func(request *render.Request) { request.FontIDs = []string{"x"} },
 		"color":             func(request *render.Request) { request.Colors = []string{"x"} },
-		"kind":              func(request *render.Request) { request.Elements = []render.Element{{Kind: "x"}} },
+		"kind": func(request *render.Request) {
+			request.Elements = []render.Element{createElement(t, "x", 1, 1, imagetest.Red)}
+		},
 	}
 	for name, change := range changes {
 		request := createRequest(t, imagetest.Blue)
