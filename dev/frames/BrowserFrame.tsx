@@ -15,7 +15,7 @@ const MAX_HOME_BUTTON_HEIGHT = 667;
 /** A phone's multiline field grows with its text; a browser's has a fixed number of rows. */
 const GROWING_FIELD_CSS = 'textarea { field-sizing: content }';
 /** On a phone, text in a row shrinks only if its style says so; in a browser it always does. */
-const TEXT_SHRINK_CSS = ':where([dir="auto"]) { flex-shrink: 0; max-width: 100% }';
+const TEXT_SHRINK_CSS = ':where([dir="auto"]) { flex-shrink: 0; min-width: 0; max-width: 100% }';
 
 /** Gives the browser a phone's safe area, status bar, home indicator, text size and text fields. */
 export function BrowserFrame({ children }: PropsWithChildren): ReactElement {

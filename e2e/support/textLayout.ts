@@ -8,8 +8,8 @@ export function findTextLayoutDefects(page: Page): Promise<string[]> {
   return page.evaluate((maxWordLength) => {
     function isClippedByDesign(element: Element | null): boolean {
       if (!element) return false;
-      const { overflowX, textOverflow } = getComputedStyle(element);
-      if (overflowX === 'auto' || textOverflow === 'ellipsis') return true;
+      const { overflowX, whiteSpace } = getComputedStyle(element);
+      if (overflowX === 'auto' || whiteSpace === 'nowrap') return true;
       return element.ariaHidden === 'true' || isClippedByDesign(element.parentElement);
     }
 

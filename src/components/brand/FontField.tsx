@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

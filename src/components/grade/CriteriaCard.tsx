@@ -37,7 +37,7 @@ export function CriteriaCard({ grade }: { grade: Grade }): ReactElement {
         onPress={() => setShowsNotes(!showsNotes)}
         style={styles.toggle}
       >
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" style={styles.toggleLabel}>
           Why these scores
         </Text>
         <Icon name={showsNotes ? 'chevron-up' : 'chevron-down'} size={18} color="accent" />
@@ -51,10 +51,10 @@ const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingBottom: spacing.md },
   expandedList: { gap: spacing.lg },
   criterion: { gap: 2 },
+  toggleLabel: { flex: 1 },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
   },
 });

@@ -50,15 +50,16 @@ export function ImageOption({
           </>
         )}
       </View>
-      <Text
-        variant="captionStrong"
-        color={checked ? 'accent' : 'text'}
-        align="center"
-        numberOfLines={lineCount}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={checked ? 'accent' : 'text'}
+          align="center"
+          numberOfLines={lineCount}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
   wrappedCell: { flexGrow: 1, flexBasis: '30%' },
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -33,5 +33,5 @@ export function FieldLabel({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1 },
 });

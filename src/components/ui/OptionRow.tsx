@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
+import { useIsSingleColumn } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +24,7 @@ export function OptionRow({
   icon,
   leading,
 }: OptionRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   const color = selected ? 'accent' : 'text';
   return (
     <Touchable
@@ -33,7 +35,7 @@ export function OptionRow({
       onPress={onPress}
       style={[styles.row, selected && styles.selected]}
     >
-      {leading}
+      {!isSingleColumn && leading}
       {icon && <Icon name={icon} color={color} />}
       <Text variant={selected ? 'bodyStrong' : 'body'} color={color} style={styles.label}>
         {label}

@@ -39,7 +39,7 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1 },
   // The touch target overhangs the row so that an action does not change the header's height.
   action: { marginVertical: -spacing.md },
 });
