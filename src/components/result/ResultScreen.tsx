@@ -14,6 +14,7 @@ import { useBrandOptions } from '@/hooks/useBrandOptions';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
 import { useGeneration } from '@/hooks/useGeneration';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useQuota } from '@/hooks/useQuota';
 import { useThumbnailExport } from '@/hooks/useThumbnailExport';
 import { formatDimensions } from '@/lib/format';
@@ -32,6 +33,8 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
   const navigation = useNavigation<NavigationProp<{ result: { id: string } }, 'result'>>();
   const { height } = useWindowDimensions();
   const isNarrowWindow = useIsNarrowWindow();
+  // On a short phone, a tall image's caption would push Share and Regenerate out of view.
+  const isCaptionHidden = useIsShortWindow() && thumbnail.height >= thumbnail.width;
   const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const { getPlatformName } = useCatalogNames();
@@ -102,8 +105,10 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
         decorated
         maxHeight={height * FRAME_HEIGHT_FRACTION}
         thumbnail={thumbnail}
-        caption={getThumbnailTitle(thumbnail)}
-        captionDetail={`${getPlatformName(thumbnail.platform)} · ${size}`}
+        caption={isCaptionHidden ? undefined : getThumbnailTitle(thumbnail)}
+        captionDetail={
+          isCaptionHidden ? undefined : `${getPlatformName(thumbnail.platform)} · ${size}`
+        }
       />
       <View style={styles.actions}>
         <EditHeadlineRow thumbnail={thumbnail} />

@@ -1,5 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { useGrade } from '@/api/grades';
 import { useThumbnail } from '@/api/thumbnails';
@@ -37,7 +37,8 @@ export function ScoreCardScreen({ id }: { id: string }): ReactElement {
 
 function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactElement {
   const { grade, thumbnail } = props;
-  const { width: windowWidth } = useWindowDimensions();
+  const [cardLayout, setCardLayout] = useState<LayoutRectangle>();
+  const [areaLayout, setAreaLayout] = useState<LayoutRectangle>();
   const cardRef = useRef<View>(null);
   const { imageStatus, isSharing, attemptIndex, shareCard, onImageDisplay, onImageError } =
     useScoreCardShare(cardRef, `score-${createFileName(thumbnail.title, grade.id, 'png')}`);
@@ -52,6 +53,7 @@ function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactE
         testID="captured-score-card"
         collapsable={false}
         aria-hidden
+        onLayout={(event) => setCardLayout(event.nativeEvent.layout)}
         style={styles.capture}
       >
         <ScoreCard
@@ -64,6 +66,8 @@ function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactE
       <Screen
         header="close"
         title={TITLE}
+        scrollable={false}
+        contentStyle={styles.content}
         footer={
           <>
             {hasFailed && (
@@ -82,12 +86,31 @@ function ScoreCardPreview(props: { grade: Grade; thumbnail: Thumbnail }): ReactE
           </>
         }
       >
-        <View accessible role="img" aria-label={describeCard(grade)} style={styles.preview}>
-          <ScoreCard key={attemptIndex} {...props} width={windowWidth - 2 * spacing.screen} />
+        <View
+          accessible
+          role="img"
+          aria-label={describeCard(grade)}
+          onLayout={(event) => setAreaLayout(event.nativeEvent.layout)}
+          style={styles.previewArea}
+        >
+          {cardLayout && areaLayout && (
+            <View style={styles.preview}>
+              <ScoreCard
+                key={attemptIndex}
+                {...props}
+                width={calculateFittedWidth(cardLayout, areaLayout)}
+              />
+            </View>
+          )}
         </View>
       </Screen>
     </View>
   );
+}
+
+/** Returns the largest width at which the whole of `card` fits in `area`. */
+function calculateFittedWidth(card: LayoutRectangle, area: LayoutRectangle): number {
+  return Math.min(area.width, (area.height * card.width) / card.height);
 }
 
 function describeCard(grade: Grade): string {
@@ -98,5 +121,7 @@ function describeCard(grade: Grade): string {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   capture: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
-  preview: { marginTop: spacing.sm, borderRadius: radii.card, overflow: 'hidden' },
+  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  previewArea: { flex: 1, alignItems: 'center' },
+  preview: { borderRadius: radii.card, overflow: 'hidden' },
 });

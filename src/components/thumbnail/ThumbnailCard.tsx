@@ -5,6 +5,7 @@ import type { GradeSummary, Thumbnail } from '@/api/types';
 import { GradeBadge } from '@/components/score';
 import { Text, Touchable, useFontScale, useIsLargeText } from '@/components/ui';
 import { useCatalogNames } from '@/hooks/useCatalogNames';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { describeLetter } from '@/lib/scores';
 import { imageArea, imageCard, spacing } from '@/theme';
 
@@ -45,7 +46,8 @@ export const ThumbnailCard = memo(function ThumbnailCard({
 }: ThumbnailCardProps): ReactElement {
   const { getPlatformName } = useCatalogNames();
   const minAreaWidth = MIN_IMAGE_AREA_WIDTH * useFontScale();
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const isLargeText = useIsLargeText();
+  const lineCount = useIsNarrowWindow() || isLargeText ? 2 : 1;
   const detail = subtitle ?? getPlatformName(thumbnail.platform);
   const gradeLabel = grade ? `grade ${describeLetter(grade.letter)}` : 'not graded';
   const aspectRatio = thumbnail.width / thumbnail.height;
