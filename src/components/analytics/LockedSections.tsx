@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  preview: { pointerEvents: 'none' },
+  preview: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   blurTarget: { padding: spacing.sm, backgroundColor: colors.background },
-  prompt: { position: 'absolute', top: 96, left: spacing.lg, right: spacing.lg },
+  // The padding sets how much of the preview shows around the prompt.
+  prompt: { paddingTop: 96, paddingBottom: 200, paddingHorizontal: spacing.lg },
 });
