@@ -3,7 +3,7 @@ ALTER TABLE grades ADD COLUMN style_id text NOT NULL DEFAULT '';
 UPDATE grades SET style_id = thumbnails.style_id FROM thumbnails
 WHERE thumbnails.id = grades.thumbnail_id AND thumbnails.style_id <> '';
 
--- A trigger also covers the processes of the previous release, which keep running during an upgrade.
+-- The trigger fills the column for every writer, so the copy cannot differ from the thumbnail.
 CREATE FUNCTION copy_thumbnail_style() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     NEW.style_id := (SELECT style_id FROM thumbnails WHERE id = NEW.thumbnail_id);
