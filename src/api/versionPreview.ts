@@ -22,7 +22,7 @@ export function useVersionPreview(
           })
       : skipToken,
     placeholderData: keepPreviousData,
-    // Each pause in typing brings an image, and a change of plan would outdate its watermark.
+    // Each pause in typing fetches an image, and a change of plan would outdate its watermark.
     gcTime: 0,
   });
 }

@@ -5,7 +5,6 @@ import type {
   Element,
   GenerateRequest,
   Limits,
-  Platform,
   PlatformId,
   StyleId,
   StyleProfile,
@@ -13,7 +12,7 @@ import type {
 } from '@/api/types';
 
 import { HEADLINE_POSITIONS } from './headline';
-import { createOptionalTextSchema, createRequiredTextSchema } from './text';
+import { countCharacters, createOptionalTextSchema, createRequiredTextSchema } from './text';
 
 export interface GenerateFormValues {
   title: string;
@@ -32,7 +31,7 @@ export interface BrandOptions {
   elements: Element[];
 }
 
-/** What a generation takes over from an earlier headline. An absent field gets its default. */
+/** What a generation inherits from an earlier headline. An absent field gets its default. */
 export type KeptHeadline = Pick<GenerateRequest, 'headline' | 'headlinePosition'>;
 
 /** The query of a `/generate` link. `elementIds` is comma-separated. */
@@ -91,19 +90,23 @@ export function canRepeatRequest(request: GenerateRequest, brandOptions: BrandOp
 }
 
 /**
- * Returns the request that paints `thumbnail` again. It names the headline and its position only
- * where they differ from the title and from the platform's default.
+ * Returns the request that regenerates `thumbnail`. It names the headline and its position only
+ * where the server's defaults could differ from them.
  */
 export function buildRepeatRequest(
   thumbnail: Thumbnail,
-  platforms: Platform[] = [],
+  config: Config | undefined,
 ): GenerateRequest {
   const { title = '', headline, headlineOmitted, headlinePosition } = thumbnail;
-  const platform = platforms.find(({ id }) => id === thumbnail.platform);
+  const platform = config?.platforms.find(({ id }) => id === thumbnail.platform);
+  const isDefaultHeadline =
+    config !== undefined &&
+    headline === title &&
+    countCharacters(title) <= config.limits.unshortenedTitleLength;
   return normalizeRequest({
     ...thumbnail,
     title,
-    headline: headline === title || headlineOmitted ? undefined : headline,
+    headline: isDefaultHeadline || headlineOmitted ? undefined : headline,
     headlinePosition:
       headlinePosition === platform?.defaultHeadlinePosition ? undefined : headlinePosition,
   });

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -7,6 +7,8 @@ import { getHeadlineSampleSource } from '@/api/images';
 import { useIsOnline } from '@/api/network';
 import type { StyleProfileInput } from '@/api/types';
 import { colors as themeColors } from '@/theme';
+
+export const RETRY_DELAY_MS = 15_000;
 
 /** The server's rendering of a headline in `colors` and `fonts`. It covers a 16:9 parent. */
 export function HeadlineSample({
@@ -18,8 +20,15 @@ export function HeadlineSample({
   // Including the connectivity makes a reconnect load the image again.
   const attemptId = `${source.uri}:${isOnline}`;
   const [failedAttemptId, setFailedAttemptId] = useState<string>();
+  const hasFailed = failedAttemptId === attemptId;
 
-  if (failedAttemptId === attemptId) {
+  useEffect(() => {
+    if (!hasFailed || !isOnline) return undefined;
+    const timer = setTimeout(() => setFailedAttemptId(undefined), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailed, isOnline]);
+
+  if (hasFailed) {
     return <HeadlinePlaceholder />;
   }
   return (

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders, setOnline } from '@/test';
 import { buildProfile } from '@/test/brandFixtures';
 
+import { RETRY_DELAY_MS } from './HeadlineSample';
 import { ProfilePreview } from './ProfilePreview';
 
 function renderPreview(): void {
@@ -44,6 +45,16 @@ it('loads the headline again after a reconnect', () => {
   failSample();
 
   setOnline(true);
+
+  expect(queryPart('headline-sample')).not.toBeNull();
+});
+
+it('loads the headline again some time after a failure', () => {
+  jest.useFakeTimers();
+  renderPreview();
+  failSample();
+
+  act(() => jest.advanceTimersByTime(RETRY_DELAY_MS));
 
   expect(queryPart('headline-sample')).not.toBeNull();
 });

@@ -6,9 +6,10 @@ import type { Config } from '@/api/types';
 import { PlatformPicker } from '@/components/platform/PlatformPicker';
 import { CountedTextField, Notice } from '@/components/ui';
 import type { BrandOptionsState } from '@/hooks/useBrandOptions';
-import type { GenerateFormValues } from '@/lib/generateForm';
+import type { GenerateFormValues, KeptHeadline } from '@/lib/generateForm';
 
 import { ElementPicker } from './ElementPicker';
+import { KeptHeadlineNotice } from './KeptHeadlineNotice';
 import { StyleGrid } from './StyleGrid';
 
 const LONG_TITLE_HINT =
@@ -25,12 +26,21 @@ interface GenerateFieldsProps {
   control: Control<GenerateFormValues>;
   config: Config;
   brandOptions: BrandOptionsState;
+  keptHeadline: KeptHeadline;
+  onResetHeadline: () => void;
 }
 
 /** Each field subscribes to its own value, so a keystroke renders only that field. */
 export function GenerateFields(props: GenerateFieldsProps): ReactElement {
-  const { control, config, brandOptions } = props;
+  const { control, config, brandOptions, keptHeadline, onResetHeadline } = props;
   const { limits } = config;
+
+  function getTitleHint(characterCount: number): string | undefined {
+    const isShortened =
+      keptHeadline.headline === undefined && characterCount > limits.unshortenedTitleLength;
+    return isShortened ? LONG_TITLE_HINT : undefined;
+  }
+
   return (
     <>
       <CountedTextField
@@ -40,8 +50,9 @@ export function GenerateFields(props: GenerateFieldsProps): ReactElement {
         label="Video title"
         placeholder="Type or paste your title"
         characterLimit={limits.titleLength}
-        hint={(length) => (length > limits.unshortenedTitleLength ? LONG_TITLE_HINT : undefined)}
+        hint={getTitleHint}
       />
+      <KeptHeadlineNotice keptHeadline={keptHeadline} onDiscard={onResetHeadline} />
       <CountedTextField
         {...WRAPPING_PROPS}
         control={control}

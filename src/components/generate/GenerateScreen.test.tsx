@@ -181,15 +181,21 @@ describe('a link', () => {
   ])('keeps the headline of %s', async (query, expected) => {
     const { api } = await openForm({}, `/generate?title=Hike&${query}`);
 
-    expect(await submitTitle(api)).toMatchObject(expected);
+    expect(await submitTitle(api, 'Hike')).toMatchObject(expected);
   });
 
-  it('gives up its headline on Reset', async () => {
+  it('discards its headline when the title changes', async () => {
+    const { api } = await openForm({}, '/generate?title=Hike&headline=Day%20one');
+
+    expect(await submitTitle(api, 'Swim')).not.toHaveProperty('headline');
+  });
+
+  it('discards its headline on Reset', async () => {
     const { api } = await openForm({}, '/generate?title=Hike&headline=Day%20one');
 
     await user.press(screen.getByRole('button', { name: 'Reset headline' }));
 
-    expect(await submitTitle(api)).not.toHaveProperty('headline');
+    expect(await submitTitle(api, 'Hike')).not.toHaveProperty('headline');
   });
 
   it('keeps the default platform in place of an unknown one', async () => {

@@ -13,14 +13,13 @@ import {
   buildGenerateRequest,
   createGenerateSchema,
   getInitialValues,
-  parseKeptHeadline,
   type GenerateParams,
 } from '@/lib/generateForm';
 import { getDraft, saveDraft } from '@/stores/generateDraft';
 
 import { GenerateFields } from './GenerateFields';
 import { GenerationStatusScreen } from './GenerationStatusScreen';
-import { KeptHeadlineNotice } from './KeptHeadlineNotice';
+import { useKeptHeadline } from './useKeptHeadline';
 
 interface GenerateScreenProps {
   config: Config;
@@ -32,11 +31,11 @@ export function GenerateScreen({ config, params }: GenerateScreenProps): ReactEl
   const brandOptions = useBrandOptions();
   const generation = useGeneration((thumbnail) => router.replace(`/result/${thumbnail.id}`));
   const [defaultValues] = useState(() => getInitialValues(getDraft(), params, config));
-  const [keptHeadline, setKeptHeadline] = useState(() => parseKeptHeadline(params));
   const { control, handleSubmit, subscribe } = useForm({
     defaultValues,
     resolver: zodResolver(createGenerateSchema(config.limits)),
   });
+  const { keptHeadline, resetHeadline } = useKeptHeadline(params, control);
 
   // A form that a link filled in leaves the saved draft alone until its text is edited.
   const isPrefilled = params.title !== undefined;
@@ -82,8 +81,13 @@ export function GenerateScreen({ config, params }: GenerateScreenProps): ReactEl
         />
       }
     >
-      <KeptHeadlineNotice keptHeadline={keptHeadline} onDiscard={() => setKeptHeadline({})} />
-      <GenerateFields control={control} config={config} brandOptions={brandOptions} />
+      <GenerateFields
+        control={control}
+        config={config}
+        brandOptions={brandOptions}
+        keptHeadline={keptHeadline}
+        onResetHeadline={resetHeadline}
+      />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ interface KeptHeadlineNoticeProps {
   onDiscard: () => void;
 }
 
-/** Says which headline edits the new thumbnail takes over from an earlier one. */
+/** Says which headline edits the new thumbnail inherits from an earlier one. */
 export function KeptHeadlineNotice({
   keptHeadline: { headline, headlinePosition },
   onDiscard,

@@ -49,8 +49,8 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
   });
   const { control, handleSubmit, formState } = form;
   const preview = useHeadlinePreview(thumbnail.id, form, config.limits.headlineLength);
-  // Only a current preview can hold Apply back; an outdated one may be about other text.
-  const isUndrawable = preview.isHeadlineOmitted && preview.status === 'ready';
+  // After a failure, the last preview describes other text, so it must not disable Apply.
+  const isUndrawable = preview.isHeadlineOmitted && preview.status !== 'failed';
   // `compute` keeps a keystroke from rendering the screen unless its result changes.
   const isChanged = useWatch({
     control,
@@ -108,7 +108,7 @@ export function HeadlineScreen({ thumbnail, config }: HeadlineScreenProps): Reac
         containerStyle={isRemoving && styles.disabled}
         // Without the hint, a short window shows the preview and the positions together.
         hint={isShortWindow ? undefined : 'Three to five words read best. Return adds a line.'}
-        error={preview.isHeadlineOmitted ? UNDRAWABLE_MESSAGE : undefined}
+        error={isUndrawable ? UNDRAWABLE_MESSAGE : undefined}
       />
       <Controller
         control={control}

@@ -20,7 +20,7 @@ export interface HeadlinePreviewState {
   retry: () => void;
 }
 
-/** Keeps the server's rendering in step with `form`. A keystroke alone renders nothing. */
+/** Keeps the server's rendering synchronized with `form`. A keystroke alone renders nothing. */
 export function useHeadlinePreview(
   thumbnailId: string,
   form: HeadlineForm,

@@ -43,7 +43,7 @@ export function ResultScreen({ thumbnail }: { thumbnail: Thumbnail }): ReactElem
   const generation = useGeneration(showThumbnail);
   const { saveThumbnail, shareThumbnail, isSaving, isSharing, permissionDialog } =
     useThumbnailExport();
-  const request = buildRepeatRequest(thumbnail, useConfig().data?.platforms);
+  const request = buildRepeatRequest(thumbnail, useConfig().data);
 
   // Close, a swipe and Android's back button all return from a failure to the last thumbnail.
   usePreventRemove(generation.status === 'failed', generation.reset);
