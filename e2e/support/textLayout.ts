@@ -18,7 +18,7 @@ export function findTextLayoutDefects(page: Page): Promise<string[]> {
     while (walker.nextNode()) {
       const node = walker.currentNode;
       if (isClippedByDesign(node.parentElement)) continue;
-      for (const { 0: word, index } of node.textContent!.matchAll(/[A-Za-z0-9']+/g)) {
+      for (const { 0: word, index } of node.textContent!.matchAll(/[^\s-]+/g)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);

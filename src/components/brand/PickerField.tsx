@@ -3,9 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Button, FieldLabel, Icon, Sheet, Text, Touchable } from '@/components/ui';
+import { Button, FieldLabel, Icon, Sheet, Text, Touchable, useFontScale } from '@/components/ui';
 import type { ProfileFormValues } from '@/lib/profileForm';
 import { colors, radii, sizes, spacing, textStyles } from '@/theme';
+
+/** At the default text size. Fields that would be narrower go on separate rows. */
+const MIN_WIDTH = 160;
 
 interface PickerFieldProps {
   name: 'mood' | 'composition';
@@ -18,6 +21,7 @@ export function PickerField({ name, label, options }: PickerFieldProps): ReactEl
   const {
     field: { value, onChange },
   } = useController<ProfileFormValues, typeof name>({ name });
+  const flexBasis = MIN_WIDTH * useFontScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const valueName = options.find(({ id }) => id === value)?.name;
 
@@ -49,7 +53,7 @@ export function PickerField({ name, label, options }: PickerFieldProps): ReactEl
   );
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, { flexBasis }]}>
       <FieldLabel label={label} />
       {Platform.OS === 'ios' ? (
         <>
@@ -77,7 +81,7 @@ export function PickerField({ name, label, options }: PickerFieldProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 160, gap: spacing.sm },
+  field: { flexGrow: 1, maxWidth: '100%', gap: spacing.sm },
   control: {
     flexDirection: 'row',
     alignItems: 'center',

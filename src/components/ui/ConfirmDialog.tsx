@@ -5,6 +5,7 @@ import { colors, radii, shadows, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { useIsLargeText } from './fontScale';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -35,6 +36,8 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
+  // A dialog that scrolls must not show the destructive action without the way to decline it.
+  const isCancelFirst = useIsLargeText() && destructive;
   const handleClose = (): void => {
     if (!loading) onCancel();
   };
@@ -48,7 +51,7 @@ export function ConfirmDialog({
           </Text>
           <Text color="textSecondary">{message}</Text>
           {error ? <FieldError message={error} /> : null}
-          <View style={styles.actions}>
+          <View style={[styles.actions, isCancelFirst && styles.reversed]}>
             <Button
               variant={destructive ? 'destructive' : 'primary'}
               label={confirmLabel}
@@ -75,4 +78,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.sm, padding: spacing.xxl },
   actions: { gap: spacing.sm, marginTop: spacing.md },
+  reversed: { flexDirection: 'column-reverse' },
 });
